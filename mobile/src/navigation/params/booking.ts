@@ -1,0 +1,6 @@
+export type BookingParamList = {
+  ParcelForm: undefined;
+  Services: undefined;
+  ServiceDetail: { offerId: string };
+  SlotPicker: { offerId: string };
+};

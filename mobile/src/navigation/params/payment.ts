@@ -1,0 +1,8 @@
+export type PaymentParamList = {
+  Wallet: undefined;
+  WalletTransaction: { transactionId: string };
+  TopUp: { suggestedAmount?: number };
+  BankTransfer: { transferId: string };
+  Promotions: undefined;
+  PointsHistory: undefined;
+};

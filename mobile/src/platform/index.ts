@@ -1,0 +1,3 @@
+export type * from './map';
+export * from './PlatformContext';
+export type * from './types';
