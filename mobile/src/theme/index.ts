@@ -1,0 +1,4 @@
+export type { ColorName, Colors } from './colors';
+export * from './createStyles';
+export * from './tokens';
+export * from './useTheme';
