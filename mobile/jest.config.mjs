@@ -1,0 +1,16 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+const { transform, transformIgnorePatterns } = expoPreset;
+
+export default {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(lucide-react-native|'),
+  ),
+  clearMocks: true,
+  testTimeout: 60_000,
+};

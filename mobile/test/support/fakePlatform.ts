@@ -1,0 +1,30 @@
+import type { AuthTokens } from '@wantaem/domain';
+import type { Platform } from '../../src/platform';
+
+export function createFakePlatform(overrides: Partial<Platform> = {}): Platform {
+  let storedTokens: AuthTokens | null = null;
+  return {
+    apiUrl: 'http://localhost',
+    MapView: () => null,
+    tokenStore: {
+      load: async () => storedTokens,
+      save: async (tokens) => void (storedTokens = tokens),
+      clear: async () => void (storedTokens = null),
+    },
+    push: {
+      register: jest.fn(async () => 'push-1'),
+      display: jest.fn(async () => {}),
+      onMessage: jest.fn(() => () => {}),
+      unregister: jest.fn(async () => {}),
+    },
+    location: {
+      getCurrentPosition: jest.fn(async () => ({ status: 'unavailable' })),
+      openSettings: jest.fn(async () => {}),
+    },
+    imagePicker: { pickPhoto: jest.fn(async () => ({ status: 'cancelled' })) },
+    connectivity: { subscribe: jest.fn(() => () => {}) },
+    socialSignIn: { providers: [], signIn: jest.fn(async () => null) },
+    shareText: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
