@@ -18,6 +18,7 @@ const BACKEND_LAYERS = [
     'dispatch',
     'tracking',
     'reconciliation',
+    'statements',
     'returns',
     'support',
     'account-deletion',

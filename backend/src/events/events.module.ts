@@ -1,4 +1,8 @@
 import { Module } from '@nestjs/common';
+import { EventsService } from './events.service.ts';
 
-@Module({})
+@Module({
+  providers: [EventsService],
+  exports: [EventsService],
+})
 export class EventsModule {}

@@ -1,0 +1,61 @@
+import type { DynamicModule } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import type { DestinationStream } from 'pino';
+import { AppModule } from './app.module.ts';
+import { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts';
+import { Clock } from './common/clock.ts';
+import { ErrorFilter } from './common/error.filter.ts';
+import { createLogger, createNestLogger, createRequestLogger, LOGGER } from './common/logger.ts';
+import { serveOpenApi } from './common/openapi.ts';
+import { createValidationPipe } from './common/validation.ts';
+import { CONFIG, type Config } from './config/config.ts';
+import { Database } from './database/database.ts';
+
+export interface Adapters {
+  smsGateway: SmsGateway;
+  /** Null turns password reset off. */
+  mailer: Mailer | null;
+  socialTokenVerifier: SocialTokenVerifier;
+  clock: Clock;
+  /** Defaults to stdout. */
+  logDestination?: DestinationStream;
+}
+
+/** Returns the configured application. The caller migrates the database first, and listens. */
+export async function createApp(
+  config: Config,
+  adapters: Adapters,
+): Promise<NestExpressApplication> {
+  const logger = createLogger(config.LOG_LEVEL, adapters.logDestination);
+  const providers = [
+    { provide: CONFIG, useValue: config },
+    { provide: LOGGER, useValue: logger },
+    { provide: Clock, useValue: adapters.clock },
+    { provide: SmsGateway, useValue: adapters.smsGateway },
+    { provide: Mailer, useValue: adapters.mailer },
+    { provide: SocialTokenVerifier, useValue: adapters.socialTokenVerifier },
+    Database,
+  ];
+  const rootModule: DynamicModule = {
+    module: AppModule,
+    global: true,
+    providers,
+    exports: providers,
+  };
+  const app = await NestFactory.create<NestExpressApplication>(rootModule, {
+    logger: createNestLogger(logger),
+    bodyParser: false,
+    abortOnError: false,
+    return503OnClosing: true,
+  });
+  app.set('trust proxy', config.TRUST_PROXY);
+  app.use(createRequestLogger(logger), helmet(), compression());
+  app.useBodyParser('json', { limit: '256kb' });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ErrorFilter(logger));
+  serveOpenApi(app);
+  return app;
+}
