@@ -5,3 +5,7 @@ export { loadConfig, type Config } from './config/config.ts';
 export { createApp, type Adapters } from './create-app.ts';
 export { Database } from './database/database.ts';
 export { migrateDatabase } from './database/migrate.ts';
+export { parseGeofabrikExtract } from './geo/import/geofabrik-extract.ts';
+export { readGeofabrikLayer, type LayerFeature } from './geo/import/geofabrik-layers.ts';
+export { storeMap } from './geo/import/store-map.ts';
+export type { LngLat, MapData, MapPlace, MapRoad, RoadClass } from './geo/map-data.ts';
