@@ -19,6 +19,9 @@ function getDeviceLanguage(): Language {
   return preferredLanguage;
 }
 
+/** Unlike zustand's `hasHydrated`, this is also set when the stored value is unreadable. */
+export const usePreferencesStatus = create(() => ({ isRestored: false }));
+
 /** Preferences belong to the device, so they outlive a sign-out. */
 export const usePreferencesStore = create<Preferences>()(
   persist(
@@ -27,7 +30,12 @@ export const usePreferencesStore = create<Preferences>()(
       theme: 'dark',
       areNotificationsEnabled: true,
     }),
-    { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage) },
+    {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      onRehydrateStorage: () => () => usePreferencesStatus.setState({ isRestored: true }),
+    },
   ),
 );
 

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Circle } from './Circle';
+import { Illustration } from './Illustration';
+import type { IllustrationName } from './illustrations';
+import { Column } from './layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="lg" style={styles.container}>
+      <Circle size={132}>
+        <Illustration name={illustration} size={80} />
+      </Circle>
+      <Column gap="sm" style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button style={styles.action} {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  text: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.xs },
+});

@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorName } from '../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        strokeWidth={1.8}
+      />
+    </View>
+  );
+}
