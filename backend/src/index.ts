@@ -1,3 +1,4 @@
+export { createApiKey } from './auth/api-keys/create-api-key.ts';
 export type { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts';
 export { ApiError } from './common/api-error.ts';
 export { Clock } from './common/clock.ts';

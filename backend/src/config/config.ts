@@ -45,6 +45,8 @@ const configSchema = databaseConfigSchema.extend({
   ORDER_ACCEPT_TIMEOUT_SECONDS: positiveInteger.default(300),
   BANK_PAYMENT_TIMEOUT_SECONDS: positiveInteger.default(86_400),
   ACCESS_TOKEN_TTL_SECONDS: positiveInteger.default(900),
+  CUSTOMER_REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  IP_SIGN_UPS_PER_MINUTE: positiveInteger.default(100),
 });
 
 export type DatabaseConfig = z.infer<typeof databaseConfigSchema>;

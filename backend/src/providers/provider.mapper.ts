@@ -1,4 +1,9 @@
-import { roundHalfUp, type Coordinates, type ProviderSummary } from '@wantaem/domain';
+import {
+  roundHalfUp,
+  type Coordinates,
+  type Provider,
+  type ProviderSummary,
+} from '@wantaem/domain';
 import { getImageUrl } from '../uploads/upload-urls.ts';
 import type { ProviderRow } from './providers.tables.ts';
 
@@ -24,4 +29,9 @@ export function getProviderPosition({
   lng,
 }: Pick<ProviderRow, 'lat' | 'lng'>): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function mapProvider(row: ProviderRow): Provider {
+  const { sequence, ratingSum, imageId, ...details } = row;
+  return { ...details, ...mapProviderSummary(row) };
 }

@@ -1,6 +1,18 @@
 import type { OpeningHours, ProviderType, RideClass } from '@wantaem/domain';
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createIdColumn, createSequenceColumn, jsonb } from '../database/columns.ts';
+
+export const SHIPPING_DAYS_CONSTRAINT = 'providers_shipping_days_ordered';
 
 export const providers = pgTable(
   'providers',
@@ -28,7 +40,10 @@ export const providers = pgTable(
     minShippingDays: integer(),
     isOverseas: boolean().notNull().default(false),
   },
-  (table) => [index('providers_type_index').on(table.type, table.sequence)],
+  (table) => [
+    index('providers_type_index').on(table.type, table.sequence),
+    check(SHIPPING_DAYS_CONSTRAINT, sql`${table.minShippingDays} <= ${table.shippingDays}`),
+  ],
 );
 
 export type ProviderRow = typeof providers.$inferSelect;

@@ -6,7 +6,9 @@ import {
   idSchema,
   nameSchema,
   phoneSchema,
+  timestampSchema,
 } from './fields.ts';
+import { pageQuerySchema } from './pagination.ts';
 
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:MM');
 const shippingDaysSchema = z.int().min(0).max(120);
@@ -76,5 +78,31 @@ export const providerSchema = providerSummarySchema.extend({
 });
 export type Provider = z.infer<typeof providerSchema>;
 
+export const providerQuerySchema = pageQuerySchema.extend({ type: providerTypeSchema.optional() });
+export type ProviderQuery = z.infer<typeof providerQuerySchema>;
+
 export const apiKeyResultSchema = z.object({ id: idSchema, apiKey: z.string() });
 export type ApiKeyResult = z.infer<typeof apiKeyResultSchema>;
+
+export const apiKeySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Null for an operator's key. */
+  providerId: idSchema.nullable(),
+  createdAt: timestampSchema,
+  revokedAt: timestampSchema.nullable(),
+});
+export type ApiKey = z.infer<typeof apiKeySchema>;
+
+export const operatorActionSchema = z.object({
+  id: idSchema,
+  apiKeyId: idSchema,
+  method: z.string(),
+  path: z.string(),
+  /** `unknown` while the request runs, and if the server stopped before it recorded the outcome. */
+  outcome: z.enum(['succeeded', 'failed', 'unknown']),
+  /** The `id`, or a coupon's `code`, of the entity that the action returned. */
+  resultId: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type OperatorAction = z.infer<typeof operatorActionSchema>;

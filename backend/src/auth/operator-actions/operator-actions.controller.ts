@@ -1,0 +1,23 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import {
+  operatorActionSchema,
+  pageQuerySchema,
+  type OperatorAction,
+  type Page,
+  type PageQuery,
+} from '@wantaem/domain';
+import { AllowRoles } from '../../common/access.ts';
+import { ReturnsPage } from '../../common/route-decorators.ts';
+import { OperatorActionsService } from './operator-actions.service.ts';
+
+@Controller('operator/actions')
+@AllowRoles('operator')
+export class OperatorActionsController {
+  constructor(private readonly actions: OperatorActionsService) {}
+
+  @Get()
+  @ReturnsPage(operatorActionSchema)
+  listActions(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<OperatorAction>> {
+    return this.actions.listActions(query);
+  }
+}
