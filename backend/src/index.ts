@@ -10,3 +10,4 @@ export { parseGeofabrikExtract } from './geo/import/geofabrik-extract.ts';
 export { readGeofabrikLayer, type LayerFeature } from './geo/import/geofabrik-layers.ts';
 export { storeMap } from './geo/import/store-map.ts';
 export type { LngLat, MapData, MapPlace, MapRoad, RoadClass } from './geo/map-data.ts';
+export { getRoadClass } from './geo/import/osm-classes.ts';
