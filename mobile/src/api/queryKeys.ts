@@ -7,7 +7,7 @@ export const queryKeys = {
   notifications: {
     all: ['notifications'],
     list: ['notifications', 'list'],
-    unreadCount: ['notifications', 'unreadCount'],
+    hasUnread: ['notifications', 'hasUnread'],
   },
   loyalty: { all: ['loyalty'], summary: ['loyalty', 'summary'], entries: ['loyalty', 'entries'] },
   orders: {

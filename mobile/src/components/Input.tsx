@@ -27,7 +27,7 @@ export function Input({ textVariant, inputRef, style, ...inputProps }: InputProp
       styles.input,
       textStyle,
       inputProps.multiline && { lineHeight },
-      { color: colors.text },
+      { color: inputProps.readOnly ? colors.textSecondary : colors.text },
       style,
     ],
     ...inputProps,
@@ -41,5 +41,5 @@ export function Input({ textVariant, inputRef, style, ...inputProps }: InputProp
 
 const styles = StyleSheet.create({
   // The enclosing field draws the focus indicator.
-  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { minWidth: 0, maxHeight: 160, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -1,15 +1,19 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfileSync } from '../hooks/useProfileSync';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { radii, useTheme } from '../theme';
 import { DrawerMenu } from './DrawerMenu';
 
 const Drawer = createDrawerNavigator<{ HomeMap: undefined }>();
 
+/** The first route of an active account, so it stays mounted until sign-out. */
 export function HomeDrawer(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useProfileSync(usePushNotifications());
   return (
     <Drawer.Navigator
       drawerContent={({ navigation }) => <DrawerMenu onClose={() => navigation.closeDrawer()} />}

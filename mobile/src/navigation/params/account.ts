@@ -1,8 +1,18 @@
 export type AccountParamList = {
+  Welcome: undefined;
+  PhoneSignIn: undefined;
+  PhoneSignInCode: { phone: string };
+  EmailSignIn: undefined;
+  PasswordReset: { email: string };
+  NewPassword: { email: string };
+  ProfileSetup: undefined;
+  DeletionPending: undefined;
   Settings: undefined;
   EditProfile: undefined;
+  VerifyPhone: { phone: string };
   DeleteAccount: undefined;
   About: undefined;
+  Legal: { documentName: 'policies' | 'terms' | 'privacy' };
   Notifications: undefined;
   Help: undefined;
   NewTicket: { orderId?: string };
