@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
+import { EventsModule } from '../events/events.module.ts';
+import { EventRelayService } from './event-relay.service.ts';
+import { RealtimeGateway } from './realtime.gateway.ts';
 
-@Module({})
+@Module({
+  imports: [AuthModule, EventsModule],
+  providers: [EventRelayService, RealtimeGateway],
+})
 export class RealtimeModule {}

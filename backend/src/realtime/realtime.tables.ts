@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+import { bigserial, customType, pgTable } from 'drizzle-orm/pg-core';
+import { timestamp } from '../database/columns.ts';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** The PostgreSQL adapter keeps messages that exceed NOTIFY's size limit here, for a minute. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp()
+    .notNull()
+    .default(sql`now()`),
+  payload: bytea().notNull(),
+});
