@@ -57,6 +57,7 @@ export const queryKeys = {
     search: (params: object) => ['places', 'search', params] as const,
     reverse: (position: object | null) => ['places', 'reverse', position] as const,
   },
+  deviceLocation: ['deviceLocation'],
   route: (endpoints: object) => ['route', endpoints] as const,
   orderProgress: (orderId: string) => ['orderProgress', orderId] as const,
   privateImage: (path: string | null) => ['privateImage', path] as const,

@@ -1,7 +1,20 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { isTerminalStatus, type Order, type OrderListQuery } from '@wantaem/domain';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  isTerminalStatus,
+  type CancelOrderInput,
+  type Order,
+  type OrderListQuery,
+  type RatingInput,
+} from '@wantaem/domain';
 import { useApi } from '../ApiContext';
-import { findListedOrder, reconcileOrder } from '../orderCache';
+import { isTransientError, type ApiError } from '../apiError';
+import { cacheOrder, findListedOrder, reconcileOrder } from '../orderCache';
 import { POLL_INTERVAL_MS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
@@ -23,14 +36,45 @@ export function useOrderQuery(orderId: string): UseQueryResult<Order> {
 
 export function useOrdersQuery(
   filter: Pick<OrderListQuery, 'state' | 'service'> = {},
+  { isEnabled = true }: { isEnabled?: boolean } = {},
 ): PagedQueryResult<Order> {
   const queryClient = useQueryClient();
   return usePagedQuery<Order>({
     queryKey: queryKeys.orders.list(filter),
     path: '/orders',
     params: filter,
+    enabled: isEnabled,
     mapItem: (order) => reconcileOrder(queryClient, order),
     refetchInterval: ({ state }) =>
       filter.state === 'active' && state.data?.pages[0]?.items.length ? POLL_INTERVAL_MS : false,
   });
+}
+
+function useOrderActionMutation<Input extends object>(
+  orderId: string,
+  action: 'cancel' | 'rating',
+): UseMutationResult<Order, ApiError, Input> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) =>
+      api.post<Order>(`/orders/${orderId}/${action}`, input, { isIdempotent: true }),
+    onSuccess: (order) => cacheOrder(queryClient, order),
+    // A refusal means that the cached order is outdated. The error shows once it is current.
+    onError: (error) =>
+      !isTransientError(error) &&
+      queryClient.invalidateQueries({ queryKey: queryKeys.orders.detail(orderId) }),
+  });
+}
+
+export function useCancelOrderMutation(
+  orderId: string,
+): UseMutationResult<Order, ApiError, CancelOrderInput> {
+  return useOrderActionMutation(orderId, 'cancel');
+}
+
+export function useRateOrderMutation(
+  orderId: string,
+): UseMutationResult<Order, ApiError, RatingInput> {
+  return useOrderActionMutation(orderId, 'rating');
 }

@@ -1,0 +1,15 @@
+export { DeliveryAddressChip } from './DeliveryAddressChip';
+export { DeliveryAddressRow } from './DeliveryAddressRow';
+export { LocationBanner } from './LocationBanner';
+export {
+  createAddress,
+  formatAddress,
+  getAddressName,
+  type SelectedAddress,
+} from './selectedAddress';
+export { StopMarker } from './StopMarker';
+export { TripCard } from './TripCard';
+export { completeAddressSelection, useAddressPicker } from './useAddressPicker';
+export { useCurrentAddress, usePositionAddress } from './usePositionAddress';
+export { useDeliveryAddress } from './useDeliveryAddress';
+export { useDeviceLocation } from './useDeviceLocation';

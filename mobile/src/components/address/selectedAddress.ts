@@ -1,0 +1,31 @@
+import {
+  LIMITS,
+  type Address,
+  type AddressSnapshot,
+  type Coordinates,
+  type Place,
+} from '@wantaem/domain';
+import { joinDetails } from '../joinText';
+
+export type AddressPurpose = 'pickup' | 'dropoff' | 'delivery';
+
+/** `id` and `label` are present when the selection is a saved address. */
+export type SelectedAddress = AddressSnapshot & Partial<Pick<Address, 'id' | 'label'>>;
+
+const LOCALITY_SEPARATOR = ', ';
+
+/** Vanuatu has no street addresses, so the text is the nearest landmark and its neighbourhood. */
+export function createAddress(place: Place, { lat, lng }: Coordinates = place): AddressSnapshot {
+  const { name, locality } = place;
+  const text = locality && !name.includes(locality) ? name + LOCALITY_SEPARATOR + locality : name;
+  return { lat, lng, text: text.slice(0, LIMITS.addressLength) };
+}
+
+/** The label, or the landmark without its neighbourhood. */
+export function getAddressName({ label, text }: SelectedAddress): string {
+  return label ?? text.split(LOCALITY_SEPARATOR, 1).join('');
+}
+
+export function formatAddress({ label, text }: SelectedAddress): string {
+  return joinDetails(label, text);
+}

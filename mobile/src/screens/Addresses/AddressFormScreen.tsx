@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addressInputSchema } from '@wantaem/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveAddressMutation } from '../../api/queries/addresses';
+import { Button, ErrorBanner, FormTextField } from '../../components';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { DeleteAddressButton } from './DeleteAddressButton';
+import { PinEditor } from './PinEditor';
+import { usePin } from './usePin';
+
+const formSchema = addressInputSchema.pick({ label: true, notes: true });
+
+export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactElement {
+  const { address } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const pin = usePin(address);
+  const saving = useSaveAddressMutation(address?.id);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { label: address?.label ?? '', notes: address?.notes ?? '' },
+  });
+
+  const closeForm = () => navigation.goBack();
+  const submitForm = handleSubmit(({ label, notes }) => {
+    if (!pin.address) return;
+    saving.mutate({ ...pin.address, label, notes: notes || null }, { onSuccess: closeForm });
+  });
+
+  return (
+    <PinEditor
+      pin={pin}
+      title={t(address ? 'addresses.edit' : 'addresses.add')}
+      titleAction={address && <DeleteAddressButton address={address} onDeleted={closeForm} />}
+      footer={
+        <>
+          <ErrorBanner error={saving.error} />
+          <Button
+            label={t('addresses.form.save')}
+            isDisabled={!pin.address}
+            isLoading={saving.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('addresses.form.label')}
+        placeholder={t('addresses.form.labelExample')}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('notes')}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('addresses.form.notes')}
+        placeholder={t('addresses.form.notesExample')}
+      />
+    </PinEditor>
+  );
+}

@@ -1,0 +1,52 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconCircle, ListRow, Screen, SearchField } from '../../components';
+import {
+  completeAddressSelection,
+  LocationBanner,
+  type SelectedAddress,
+} from '../../components/address';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { AddressSuggestions } from './AddressSuggestions';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { PlaceResults } from './PlaceResults';
+
+export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [searchText, setSearchText] = useState('');
+  const selectAddress = (address: SelectedAddress) =>
+    completeAddressSelection(address, () => navigation.pop());
+  const openMap = () => navigation.navigate('AddressPin', route.params);
+  return (
+    <Screen
+      title={t(`addresses.prompts.${route.params.purpose}`)}
+      toolbar={
+        <SearchField
+          label={t('addresses.search.label')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      {searchText.trim() ? (
+        <PlaceResults searchText={searchText} onSelect={selectAddress} onChooseOnMap={openMap} />
+      ) : (
+        <>
+          <LocationBanner />
+          <Card padding="rows">
+            <CurrentLocationRow onSelect={selectAddress} />
+            <ListRow
+              leading={<IconCircle icon={MapIcon} tone="accent" />}
+              title={t('addresses.picker.chooseOnMap')}
+              subtitle={t('addresses.picker.chooseOnMapHint')}
+              onPress={openMap}
+            />
+          </Card>
+          <AddressSuggestions onSelect={selectAddress} onChooseOnMap={openMap} />
+        </>
+      )}
+    </Screen>
+  );
+}
