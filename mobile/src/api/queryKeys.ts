@@ -21,7 +21,8 @@ export const queryKeys = {
     all: ['wallet'],
     balance: ['wallet', 'balance'],
     transactions: ['wallet', 'transactions'],
-    transfers: (filter: object = {}) => ['wallet', 'transfers', filter] as const,
+    transaction: (transactionId: string) => ['wallet', 'transaction', transactionId] as const,
+    pendingTransfers: ['wallet', 'pendingTransfers'],
     transfer: (transferId: string) => ['wallet', 'transfer', transferId] as const,
   },
   tickets: {
@@ -59,6 +60,7 @@ export const queryKeys = {
   },
   deviceLocation: ['deviceLocation'],
   route: (endpoints: object) => ['route', endpoints] as const,
+  attemptResult: (idempotencyKey: string) => ['attemptResult', idempotencyKey] as const,
   orderProgress: (orderId: string) => ['orderProgress', orderId] as const,
   privateImage: (path: string | null) => ['privateImage', path] as const,
 } as const;

@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttemptRecovery } from '../components/checkout';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -14,6 +15,7 @@ export function HomeDrawer(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useProfileSync(usePushNotifications());
+  useAttemptRecovery();
   return (
     <Drawer.Navigator
       drawerContent={({ navigation }) => <DrawerMenu onClose={() => navigation.closeDrawer()} />}

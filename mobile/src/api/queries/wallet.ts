@@ -1,12 +1,40 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Wallet } from '@wantaem/domain';
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Page, Wallet, WalletTransaction } from '@wantaem/domain';
 import { useApi } from '../ApiContext';
 import { queryKeys } from '../queryKeys';
+import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
 export function useWalletQuery(): UseQueryResult<Wallet> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.wallet.balance,
     queryFn: ({ signal }) => api.get<Wallet>('/wallet', { signal }),
+  });
+}
+
+export function useWalletTransactionsQuery(): PagedQueryResult<WalletTransaction> {
+  return usePagedQuery({ queryKey: queryKeys.wallet.transactions, path: '/wallet/transactions' });
+}
+
+export function useWalletTransactionQuery(
+  transactionId: string,
+): UseQueryResult<WalletTransaction> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: queryKeys.wallet.transaction(transactionId),
+    queryFn: ({ signal }) =>
+      api.get<WalletTransaction>(`/wallet/transactions/${transactionId}`, { signal }),
+    // Any listed transaction opens at once, also offline.
+    initialData: () =>
+      queryClient
+        .getQueryData<InfiniteData<Page<WalletTransaction>>>(queryKeys.wallet.transactions)
+        ?.pages.flatMap((page) => page.items)
+        .find(({ id }) => id === transactionId),
   });
 }

@@ -1,0 +1,14 @@
+export { AttemptBanner } from './AttemptBanner';
+export { CompactPaymentSection } from './CompactPaymentSection';
+export { CouponCard } from './CouponCard';
+export { CouponCodeField } from './CouponCodeField';
+export { calculateSuggestedTopUp } from './paymentIssue';
+export { PaymentSection } from './PaymentSection';
+export { PlaceOrderButton } from './PlaceOrderButton';
+export { PriceBreakdown } from './PriceBreakdown';
+export { QuoteBreakdown } from './QuoteBreakdown';
+export { useAttempt } from './useAttempt';
+export { useAttemptRecovery } from './useAttemptRecovery';
+export { useCheckout, type Checkout } from './useCheckout';
+export { useCouponText } from './useCouponText';
+export { usePriceRows } from './usePriceRows';

@@ -1,0 +1,3 @@
+export { PhotoPicker } from './PhotoPicker';
+export { PrivatePhoto } from './PrivatePhoto';
+export { UploadProgress } from './UploadProgress';
