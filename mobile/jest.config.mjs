@@ -9,7 +9,7 @@ export default {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(lucide-react-native|'),
+    pattern.replace('(?!(', '(?!(@notifee|lucide-react-native|'),
   ),
   clearMocks: true,
   testTimeout: 60_000,

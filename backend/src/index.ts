@@ -1,5 +1,6 @@
 export { createApiKey } from './auth/api-keys/create-api-key.ts';
 export type { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts';
+export { runCommand } from './cli/run-command.ts';
 export { ApiError } from './common/api-error.ts';
 export { Clock } from './common/clock.ts';
 export { loadConfig, type Config } from './config/config.ts';

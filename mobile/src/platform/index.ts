@@ -1,3 +1,4 @@
 export type * from './map';
+export * from './photoEncoding';
 export * from './PlatformContext';
 export type * from './types';

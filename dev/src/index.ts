@@ -1,0 +1,7 @@
+export { loadDevMap } from './map/server/dev-map.ts';
+export { DEV_PATHS, STORAGE_KEYS, type DeviceSettings } from './protocol.ts';
+export { startBackend } from './server/backend.ts';
+export { runExpoExport } from './server/expo-cli.ts';
+export { attachGateway } from './server/gateway.ts';
+export { openHttpServer } from './server/http-server.ts';
+export { Inbox } from './server/inbox.ts';

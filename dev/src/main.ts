@@ -1,0 +1,34 @@
+import { migrateDatabase, runCommand } from '@wantaem/backend';
+import { Router } from 'express';
+import { loadDevMap } from './map/server/dev-map.ts';
+import { DEV_PATHS } from './protocol.ts';
+import { startBackend } from './server/backend.ts';
+import { prepareDevDatabase } from './server/dev-database.ts';
+import { startBundler } from './server/expo-cli.ts';
+import { attachGateway } from './server/gateway.ts';
+import { openHttpServer } from './server/http-server.ts';
+import { loadSettings } from './server/settings.ts';
+
+// The default handlers skip the 'exit' event, which is what stops the bundler.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+
+await runCommand(async () => {
+  const { PORT, DATABASE_URL, MAP_DATA_FILE } = loadSettings();
+  const gateway = await openHttpServer(PORT);
+  await prepareDevDatabase(DATABASE_URL);
+  await migrateDatabase(DATABASE_URL);
+  const { mapData, tileRouter } = await loadDevMap(MAP_DATA_FILE);
+
+  console.log('Starting the backend and bundling the app. The first run takes about a minute.');
+  const [backend, bundlerUrl] = await Promise.all([
+    startBackend(DATABASE_URL, { mapData }),
+    startBundler(),
+  ]);
+
+  attachGateway(gateway.server, {
+    apiUrl: backend.apiUrl,
+    bundlerUrl,
+    handlers: [backend.standInRouter, Router().use(DEV_PATHS.map, tileRouter)],
+  });
+  console.log(`\nApp: ${gateway.url}`);
+});
