@@ -28,6 +28,7 @@ export * from './schemas/providers.ts';
 export * from './schemas/quotes.ts';
 export * from './schemas/returns.ts';
 export * from './schemas/services.ts';
+export * from './schemas/statements.ts';
 export * from './schemas/support.ts';
 export * from './schemas/users.ts';
 export * from './schemas/wallet.ts';

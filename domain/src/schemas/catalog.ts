@@ -11,9 +11,11 @@ import {
 import { pageQuerySchema } from './pagination.ts';
 import { providerSchema, providerSummarySchema } from './providers.ts';
 
-/** Widths in pixels. An `imageUrl` is a path that takes one of these names as `?size=`. */
-export const IMAGE_WIDTHS = { small: 160, medium: 400, large: 800 } as const;
-export type ImageSize = keyof typeof IMAGE_WIDTHS;
+/** An `imageUrl` is a path that takes one of these as `?size=`. */
+export const imageSizeSchema = z.enum(['small', 'medium', 'large']);
+export type ImageSize = z.infer<typeof imageSizeSchema>;
+
+export const IMAGE_WIDTHS: Record<ImageSize, number> = { small: 240, medium: 480, large: 900 };
 
 function hasUniqueNames(entries: readonly { name: string }[]): boolean {
   return new Set(entries.map(({ name }) => name)).size === entries.length;

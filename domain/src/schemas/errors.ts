@@ -18,6 +18,7 @@ export const API_ERRORS = {
   ACTIVE_ORDERS_EXIST: [409, 'The account has active orders'],
   DELETION_PENDING: [409, 'The account has a pending deletion request'],
   INSUFFICIENT_BALANCE: [409, 'Insufficient balance'],
+  INSUFFICIENT_POINTS: [409, 'Insufficient loyalty points'],
   CASH_UNAVAILABLE: [409, 'Cash is unavailable until amountDue is paid'],
   TOO_MANY_UNPAID_ORDERS: [409, 'The limit of unpaid active orders is reached'],
   TOO_MANY_PENDING_TOP_UPS: [409, 'The limit of pending top-ups is reached'],

@@ -29,14 +29,12 @@ export type ServiceOfferInput = z.infer<typeof serviceOfferInputSchema>;
 export const updateServiceOfferInputSchema = serviceOfferInputSchema.partial();
 export type UpdateServiceOfferInput = z.infer<typeof updateServiceOfferInputSchema>;
 
-export const serviceOfferSchema = serviceOfferInputSchema
-  .required()
-  .extend({
-    id: idSchema,
-    providerId: idSchema,
-    imageUrl: z.string().nullable(),
-    professional: providerSummarySchema,
-  });
+export const serviceOfferSchema = serviceOfferInputSchema.required().extend({
+  id: idSchema,
+  providerId: idSchema,
+  imageUrl: z.string().nullable(),
+  professional: providerSummarySchema,
+});
 export type ServiceOffer = z.infer<typeof serviceOfferSchema>;
 
 export const slotQuerySchema = z.object({
