@@ -1,4 +1,51 @@
 import { Module } from '@nestjs/common';
+import { EventsModule } from '../events/events.module.ts';
+import { GeoModule } from '../geo/geo.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { PaymentsModule } from '../payments/payments.module.ts';
+import { PromotionsModule } from '../promotions/promotions.module.ts';
+import { ProvidersModule } from '../providers/providers.module.ts';
+import { ArrivalService } from './arrival.service.ts';
+import { ParcelHandler } from './handlers/parcel.handler.ts';
+import { ServiceHandlers } from './handlers/service-handlers.ts';
+import { TaxiHandler } from './handlers/taxi.handler.ts';
+import { OperatorOrdersController } from './operator-orders.controller.ts';
+import { OrderActionsService } from './order-actions.service.ts';
+import { OrderClosingService } from './order-closing.service.ts';
+import { OrderDeadlinesJob } from './order-deadlines.job.ts';
+import { OrderRefundsService } from './order-refunds.service.ts';
+import { OrderTransitionsService } from './order-transitions.service.ts';
+import { OrdersController } from './orders.controller.ts';
+import { OrdersService } from './orders.service.ts';
 
-@Module({})
+@Module({
+  imports: [
+    EventsModule,
+    GeoModule,
+    NotificationsModule,
+    PaymentsModule,
+    PromotionsModule,
+    ProvidersModule,
+  ],
+  controllers: [OperatorOrdersController, OrdersController],
+  providers: [
+    ArrivalService,
+    ParcelHandler,
+    ServiceHandlers,
+    TaxiHandler,
+    OrderActionsService,
+    OrderClosingService,
+    OrderDeadlinesJob,
+    OrderRefundsService,
+    OrderTransitionsService,
+    OrdersService,
+  ],
+  exports: [
+    ArrivalService,
+    OrderRefundsService,
+    OrdersService,
+    OrderTransitionsService,
+    ServiceHandlers,
+  ],
+})
 export class OrdersModule {}
