@@ -41,15 +41,13 @@ export async function createProvider(
   server: TestServer,
   input: Partial<ProviderInput> & Pick<ProviderInput, 'type'>,
 ) {
-  const { id, name } = await server.app
-    .get(ProvidersService)
-    .createProvider({
-      name: `Test ${input.type}`,
-      isOpen: true,
-      lat: -17.7404,
-      lng: 168.3147,
-      ...input,
-    });
+  const { id, name } = await server.app.get(ProvidersService).createProvider({
+    name: `Test ${input.type}`,
+    isOpen: true,
+    lat: -17.7404,
+    lng: 168.3147,
+    ...input,
+  });
   const { id: apiKeyId, apiKey } = await createApiKey(server.app.get(Database), {
     name,
     providerId: id,
