@@ -5,6 +5,7 @@ import { RevocationsService } from '../auth/credentials/revocations.service.ts';
 import { ApiError } from '../common/api-error.ts';
 import { getUserRoom } from '../events/events.service.ts';
 import { EventRelayService } from './event-relay.service.ts';
+import { OrderRoomsService } from './order-rooms.service.ts';
 import type { CustomerSocket, SocketServer } from './socket-types.ts';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
@@ -19,6 +20,7 @@ export class RealtimeGateway implements OnGatewayInit<SocketServer> {
     private readonly credentials: CredentialsService,
     private readonly revocations: RevocationsService,
     private readonly relay: EventRelayService,
+    private readonly orderRooms: OrderRoomsService,
   ) {}
 
   afterInit(server: SocketServer): void {
@@ -26,6 +28,7 @@ export class RealtimeGateway implements OnGatewayInit<SocketServer> {
     server.use((socket, next) => void this.authenticateSocket(socket).then(next));
     server.on('connection', (socket) => {
       void socket.join(getUserRoom(socket.data.credential.principal.id));
+      this.orderRooms.registerHandlers(socket);
     });
     this.revocations.revocationEvents.subscribe(() => this.disconnectInactiveSockets());
   }
