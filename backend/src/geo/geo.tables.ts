@@ -21,8 +21,6 @@ export const places = pgTable('places', {
   island: text(),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
-  /** The API key that last changed the place. */
-  operatorKeyId: uuid(),
 });
 
 /** Tells each instance when its in-memory copy of the roads or places is out of date. */

@@ -7,7 +7,7 @@ import {
   type PlaceInput,
   type UpdatePlaceInput,
 } from '@wantaem/domain';
-import { AllowRoles, PrincipalId } from '../common/access.ts';
+import { AllowRoles } from '../common/access.ts';
 import { IdParam, Returns } from '../common/route-decorators.ts';
 import { PlacesService } from './places.service.ts';
 
@@ -18,20 +18,16 @@ export class OperatorPlacesController {
 
   @Post()
   @Returns(placeSchema, 201)
-  createPlace(
-    @PrincipalId() operatorKeyId: string,
-    @Body({ schema: placeInputSchema }) input: PlaceInput,
-  ): Promise<Place> {
-    return this.places.createPlace(operatorKeyId, input);
+  createPlace(@Body({ schema: placeInputSchema }) input: PlaceInput): Promise<Place> {
+    return this.places.createPlace(input);
   }
 
   @Patch(':id')
   @Returns(placeSchema)
   updatePlace(
-    @PrincipalId() operatorKeyId: string,
     @IdParam() id: string,
     @Body({ schema: updatePlaceInputSchema }) input: UpdatePlaceInput,
   ): Promise<Place> {
-    return this.places.updatePlace(operatorKeyId, id, input);
+    return this.places.updatePlace(id, input);
   }
 }

@@ -54,20 +54,20 @@ export class PlacesService {
     return toPlace(landmark);
   }
 
-  createPlace(operatorKeyId: string, input: PlaceInput): Promise<Place> {
+  createPlace(input: PlaceInput): Promise<Place> {
     return this.savePlace(({ orm }) =>
       orm
         .insert(places)
-        .values({ ...input, category: 'landmark', isCurated: true, operatorKeyId })
+        .values({ ...input, category: 'landmark', isCurated: true })
         .returning(),
     );
   }
 
-  updatePlace(operatorKeyId: string, id: string, input: UpdatePlaceInput): Promise<Place> {
+  updatePlace(id: string, input: UpdatePlaceInput): Promise<Place> {
     return this.savePlace(({ orm }) =>
       orm
         .update(places)
-        .set({ ...input, isCurated: true, operatorKeyId })
+        .set({ ...input, isCurated: true })
         .where(eq(places.id, id))
         .returning(),
     );

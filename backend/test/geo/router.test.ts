@@ -11,6 +11,7 @@ import {
   createPoint,
   createRoad,
   LUGANVILLE,
+  parsePath,
   TEST_MAP,
 } from '../support/test-map.ts';
 
@@ -18,13 +19,8 @@ function createRouter(...roads: MapRoad[]) {
   return new Router(buildRoutableSegments(roads));
 }
 
-/** `path` lists "east,north" offsets in km. */
 function parseRoad(path: string, overrides?: Partial<MapRoad>) {
-  const offsets = path.split(' ').map((pair) => pair.split(',').map(Number));
-  return createRoad(
-    offsets.map(([east, north]) => createPoint(east, north)),
-    overrides,
-  );
+  return createRoad(parsePath(path), overrides);
 }
 
 describe('Router', () => {

@@ -12,6 +12,12 @@ export function createPoint(eastKm: number, northKm: number, origin: Coordinates
   };
 }
 
+/** Parses "east,north east,north ...", in km from Central Market. */
+export function parsePath(path: string) {
+  const offsets = path.split(' ').map((pair) => pair.split(',').map(Number));
+  return offsets.map(([eastKm, northKm]) => createPoint(eastKm, northKm));
+}
+
 export const CENTRAL_MARKET = { ...PORT_VILA, text: 'Central Market' };
 /** 5 km and 12 minutes from Central Market. */
 export const AIRPORT = { lat: -17.70174, lng: 168.31962, text: 'Bauerfield Airport' };

@@ -17,6 +17,16 @@ import {
 
 export const ROUTE_SOURCE = 'route';
 
+function createGroundLayer(id: string, color: string): LayerSpecification {
+  return {
+    id,
+    type: 'fill',
+    source: STREETS_SOURCE,
+    'source-layer': id,
+    paint: { 'fill-color': color },
+  };
+}
+
 export function createMapStyle(colors: Colors, tileServerUrl: string): StyleSpecification {
   return {
     version: 8,
@@ -27,14 +37,8 @@ export function createMapStyle(colors: Colors, tileServerUrl: string): StyleSpec
     },
     layers: [
       // These tiles outline the land, whereas Mapbox's outline the sea.
-      { id: 'sea', type: 'background', paint: { 'background-color': colors.map.water } },
-      {
-        id: 'land',
-        type: 'fill',
-        source: STREETS_SOURCE,
-        'source-layer': 'land',
-        paint: { 'fill-color': colors.map.land },
-      },
+      createGroundLayer('sea', colors.map.water),
+      createGroundLayer('land', colors.map.land),
       ...createMapLayers(colors, [fonts.regular]),
       ...ROUTE_LINES.map(({ id, color, width }): LayerSpecification => ({
         id,

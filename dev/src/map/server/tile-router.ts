@@ -2,11 +2,24 @@ import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { Router } from 'express';
 import * as z from 'zod';
-import type { TileLayers } from './tile-layers.ts';
+import { createFeature, type TileLayers } from './tile-layers.ts';
 
 /** The browser magnifies the tiles of this zoom for closer views. */
 const MAX_ZOOM = 15;
 const MIN_ZOOMS: Record<string, number> = { building: 13, poi_label: MAX_ZOOM };
+
+const SEA = createFeature({
+  type: 'Polygon',
+  coordinates: [
+    [
+      [-180, -85],
+      [180, -85],
+      [180, 85],
+      [-180, 85],
+      [-180, -85],
+    ],
+  ],
+});
 
 const tileIndexSchema = z.coerce
   .number()
@@ -21,7 +34,7 @@ const tileAddressSchema = z.object({
 
 /** Cuts vector tiles on demand, so that each map on screen parses only the area that it shows. */
 export function createTileRouter(layers: TileLayers, attribution?: string): Router {
-  const indexes = Object.entries(layers).map(([name, features]) => ({
+  const indexes = Object.entries({ ...layers, sea: [SEA] }).map(([name, features]) => ({
     name,
     index: new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM }),
   }));

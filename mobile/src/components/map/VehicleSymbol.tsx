@@ -28,7 +28,10 @@ export const VehicleSymbol = memo(function VehicleSymbol({
   return (
     <View testID={testID} style={styles.frame}>
       {!isStale && (
-        <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${heading}deg` }] }]}>
+        <View
+          testID="vehicle-heading"
+          style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${heading}deg` }] }]}
+        >
           <Svg width={SIZE} height={SIZE} aria-hidden>
             <Path
               d="M28 2 37 14H19Z"

@@ -1,5 +1,5 @@
 import type { Camera, CameraStop, MapState } from '@rnmapbox/maps';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type Ref } from 'react';
 import { toLngLat, useCameraUpdates, type CameraUpdate, type Viewport } from '../../components/map';
 import type { MapViewProps } from '../map';
 
@@ -7,7 +7,7 @@ import type { MapViewProps } from '../map';
 const GESTURE_DEBOUNCE_MS = 150;
 
 interface MapboxCamera {
-  cameraRef: RefObject<Camera | null>;
+  cameraRef: Ref<Camera>;
   initialStop: CameraStop;
   handleCameraChanged: (state: MapState) => void;
 }
@@ -30,7 +30,8 @@ export function useMapboxCamera(
   viewport: Viewport,
   onCenterChange: MapViewProps['onCenterChange'],
 ): MapboxCamera {
-  const cameraRef = useRef<Camera>(null);
+  // State, because MapView mounts its children only after its own layout.
+  const [camera, setCamera] = useState<Camera | null>(null);
   const [initialStop] = useState(() => toCameraStop({ ...viewport, durationMs: 0 }));
   const reportTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -39,9 +40,9 @@ export function useMapboxCamera(
     reportTimer.current = undefined;
   }
 
-  const { recordGesture } = useCameraUpdates(viewport, true, (update) => {
+  const { recordGesture } = useCameraUpdates(viewport, camera !== null, (update) => {
     if (update.target) cancelReport();
-    cameraRef.current?.setCamera(toCameraStop(update));
+    camera?.setCamera(toCameraStop(update));
   });
   useEffect(() => cancelReport, []);
 
@@ -58,5 +59,5 @@ export function useMapboxCamera(
     }, GESTURE_DEBOUNCE_MS);
   }
 
-  return { cameraRef, initialStop, handleCameraChanged };
+  return { cameraRef: setCamera, initialStop, handleCameraChanged };
 }

@@ -5,9 +5,9 @@ import { createRandom } from './random.ts';
 import type { StreetNetwork, StreetVertex } from './street-network.ts';
 
 /** The distances from a street at which its rows of buildings stand. */
-const SETBACKS = [19, 36, 54];
+const SETBACKS = [19, 37, 58];
 const STREET_CLEARANCE = 8;
-const MAX_RADIUS = 18;
+const MAX_RADIUS = 23;
 const TOWN_CENTER = { x: 0, y: 150 };
 const TOWN_CENTER_RADIUS = 750;
 
@@ -38,8 +38,8 @@ export function generateBuildings(network: StreetNetwork, barriers: PointGrid<Po
   function addBuildings(vertex: StreetVertex, direction: number, density: number): void {
     const isInTown = measureDistance(vertex, TOWN_CENTER) < TOWN_CENTER_RADIUS;
     for (const setback of SETBACKS) {
-      const isLarge = random() < (isInTown ? 0.5 : 0.07);
-      const radius = isLarge ? random(11, MAX_RADIUS) : random(6, 10);
+      const isLarge = random() < (isInTown ? 0.7 : 0.12);
+      const radius = isLarge ? random(11, MAX_RADIUS) : random(6, 11);
       const center = movePoint(vertex, direction + random(-0.15, 0.15), setback + radius - 9);
       // The rows behind this one would stand in the water or in a park.
       if (barriers.hasWithin(center, Math.max(radius + 3, 15))) return;
@@ -48,17 +48,19 @@ export function generateBuildings(network: StreetNetwork, barriers: PointGrid<Po
         buildings
           .findWithin(center, radius + MAX_RADIUS)
           .some((other) => measureDistance(center, other) < (radius + other.radius) * 0.88);
-      if (isOccupied || random() > (isInTown ? 0.85 : density)) continue;
+      if (isOccupied || random() > density * (1.2 - setback / 70)) continue;
 
       const angle = vertex.angle + random(-0.08, 0.08);
-      const building = { ...center, radius, angle, diagonalAngle: random(0.5, 1.05) };
+      const building = { ...center, radius, angle, diagonalAngle: random(0.4, 1.15) };
       buildings.addPoints([building]);
       footprints.push(createFootprint(building));
     }
   }
 
   for (const vertex of network.streets.flatMap((street) => street.vertices)) {
-    const density = 0.8 - 0.42 * measureRelativeDistance(findDistrict(vertex), vertex) ** 2;
+    const variation = 0.3 * Math.sin(vertex.x / 90) * Math.sin(vertex.y / 130);
+    const density =
+      0.8 + variation - 0.4 * measureRelativeDistance(findDistrict(vertex), vertex) ** 2;
     if (density <= 0) continue;
     addBuildings(vertex, vertex.angle + Math.PI / 2, density);
     addBuildings(vertex, vertex.angle - Math.PI / 2, density);

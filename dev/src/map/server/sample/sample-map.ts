@@ -27,7 +27,7 @@ function toLineString(path: readonly Point[]): LineString {
   return { type: 'LineString', coordinates: path.map(toLngLat) };
 }
 
-export function createArea(ring: readonly Point[], properties?: Feature['properties']): Feature {
+function createArea(ring: readonly Point[], properties?: Feature['properties']): Feature {
   return createFeature({ type: 'Polygon', coordinates: [ring.map(toLngLat)] }, properties);
 }
 

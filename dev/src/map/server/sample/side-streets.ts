@@ -8,7 +8,7 @@ const QUARTER_TURN = Math.PI / 2;
 const MAX_TURN_PER_STEP = 0.13;
 const JOIN_RADIUS = 17;
 const BARRIER_CLEARANCE = 22;
-const CROSSING_PROBABILITY = 0.6;
+const CROSSING_PROBABILITY = 0.7;
 const DEAD_END_PROBABILITY = 0.45;
 
 /** Turns `heading` towards the nearer axis of the street pattern. */
@@ -23,8 +23,10 @@ export function growSideStreets(network: StreetNetwork, barriers: PointGrid<Poin
   const random = createRandom(1980);
 
   function hasParallelStreet(point: Point, heading: number): boolean {
+    const district = findDistrict(point);
+    const isCrossStreet = Math.abs(Math.cos(heading - (district.angle * Math.PI) / 180)) < 0.7;
     return network.vertices
-      .findWithin(point, findDistrict(point).blockSize * 0.62)
+      .findWithin(point, district.blockSize * (isCrossStreet ? 1.15 : 0.68))
       .some(
         (vertex) =>
           Math.abs(Math.cos(vertex.angle - heading)) > 0.8 &&
@@ -34,7 +36,7 @@ export function growSideStreets(network: StreetNetwork, barriers: PointGrid<Poin
 
   function traceStreet(start: StreetVertex, initialHeading: number): void {
     const path: Point[] = [start];
-    const [maxStepCount, maxRelativeDistance] = [random(10, 36), random(0.9, 1.25)];
+    const [maxStepCount, maxRelativeDistance] = [random(12, 44), random(0.9, 1.25)];
     let position: Point = start;
     let heading = initialHeading;
     let joinedLength = 0;

@@ -12,17 +12,21 @@ import {
 } from './geometry.ts';
 import { createRandom } from './random.ts';
 
-/** A natural outline: the control points, with coves and headlands between them. */
-function createOutline(text: string, metresPerUnit = 1): Point[] {
+function addIrregularity(points: readonly Point[], roughness: number): Point[] {
   const random = createRandom(7);
-  const points = listSegments(closeRing(parsePoints(text, metresPerUnit))).flatMap(([from, to]) => {
+  return listSegments(closeRing(points)).flatMap(([from, to]) => {
     const normal = measureAngle(from, to) + Math.PI / 2;
-    const length = measureDistance(from, to);
+    const maxOffset = measureDistance(from, to) * roughness;
     return [0.2, 0.5, 0.8].map((fraction) =>
-      movePoint(interpolatePoint(from, to, fraction), normal, length * random(-0.045, 0.045)),
+      movePoint(interpolatePoint(from, to, fraction), normal, random(-maxOffset, maxOffset)),
     );
   });
-  return smoothRing(points);
+}
+
+/** A natural outline: the control points, with coves and headlands between them. */
+function createOutline(text: string, { metresPerUnit = 1, roughness = 0.05 } = {}): Point[] {
+  const coarseOutline = addIrregularity(parsePoints(text, metresPerUnit), roughness);
+  return smoothRing(addIrregularity(coarseOutline, roughness), 2);
 }
 
 /** Clockwise: the harbour, Malapoa, Mele Bay, the rest of Efate, the lagoons, Pango, the wharf. */
@@ -40,7 +44,7 @@ const EFATE = createOutline(`
   -380,-3150 -1000,-3700 -1700,-4350 -2600,-4750 -4000,-4600 -5600,-4250 -5700,-3400 -4400,-2900
   -3200,-2100 -2400,-1650 -1800,-1760 -1300,-1790 -960,-1590 -720,-1590 -520,-1720 -300,-1770`);
 
-export const IRIRIKI = createOutline(
+const IRIRIKI = createOutline(
   '-440,-210 -300,-290 -280,-460 -400,-690 -520,-860 -600,-1010 -635,-760 -660,-480 -590,-290',
 );
 
@@ -61,9 +65,16 @@ const OUTER_ISLANDS = [
   '-19,129 -5,119 17,101 -4,103 -18,105',
   '72,-98 92,-103 107,-128 100,-139 72,-127',
   '101,-177 110,-177 113,-193 126,-200 119,-213 106,-209 100.5,-200 96,-192 97,-183',
-].map((outline) => createOutline(outline, 1000));
+].map((outline) => createOutline(outline, { metresPerUnit: 1000 }));
 
-export const LAND = [EFATE, IRIRIKI, ...ISLETS, ...OUTER_ISLANDS];
+const PIERS = [
+  '-50,-352 -112,-352 -112,-366 -50,-366',
+  '-55,-692 -125,-692 -125,-655 -137,-655 -137,-740 -125,-740 -125,-704 -55,-704',
+  '-55,25 -108,12 -106,2 -52,15',
+  '-1560,-1800 -1555,-1725 -1290,-1735 -1290,-1800',
+].map((outline) => closeRing(parsePoints(outline)));
+
+export const LAND = [EFATE, IRIRIKI, ...ISLETS, ...PIERS, ...OUTER_ISLANDS];
 
 export const PARKS = [
   ...[
@@ -88,7 +99,10 @@ export const PARKS = [
     '-400,6300 1200,6100 1400,5500 2000,5900 4200,6200 6000,8000 2000,10500 -3000,9500 -2500,7200',
     '-3750,5050 -3250,5300 -2850,4850 -3150,4450',
     '-5000,12000 0,18000 9000,20000 17000,10000 21000,1000 13000,-2000 8000,4000 6000,11000',
-  ].map((outline) => createOutline(outline)),
+    '-3300,-2600 -2300,-2950 -2000,-3400 -3300,-3700 -4600,-3600 -4200,-3100',
+    '1600,-2400 2900,-1900 3600,-3000 2900,-4500 1700,-4300 1500,-3200',
+    '-1750,2330 -1250,2330 -1200,2080 -1700,1980',
+  ].map((outline) => createOutline(outline, { roughness: 0.12 })),
 ];
 
 export const AIRFIELD = closeRing(
@@ -103,5 +117,7 @@ export const RIVERS = [
    -1900,5050 -2200,4450 -2700,4250 -3080,3860`,
 ].map((path) => smoothPath(parsePoints(path)));
 
+const ERAKOR_BRIDGE = parsePoints('2115,440 2122,300 2105,100');
+
 /** The lines that generated streets and buildings keep clear of. */
-export const BARRIERS = [EFATE, IRIRIKI, ...ISLETS, ...PARKS, AIRFIELD, ...RIVERS];
+export const BARRIERS = [EFATE, IRIRIKI, ...ISLETS, ...PARKS, AIRFIELD, ERAKOR_BRIDGE, ...RIVERS];
