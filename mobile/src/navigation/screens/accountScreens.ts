@@ -4,6 +4,7 @@ import { DeleteAccountScreen } from '../../screens/Profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../../screens/Profile/EditProfileScreen';
 import { VerifyPhoneScreen } from '../../screens/Profile/VerifyPhoneScreen';
 import { HelpScreen } from '../../screens/Help/HelpScreen';
+import { NewTicketScreen } from '../../screens/Help/NewTicketScreen';
 import { TicketScreen } from '../../screens/Help/TicketScreen';
 import { LegalScreen } from '../../screens/Legal/LegalScreen';
 import { NotificationsScreen } from '../../screens/Notifications/NotificationsScreen';
@@ -17,5 +18,6 @@ export const accountScreens = {
   Legal: LegalScreen,
   Notifications: NotificationsScreen,
   Help: HelpScreen,
+  NewTicket: NewTicketScreen,
   Ticket: TicketScreen,
 };

@@ -12,6 +12,7 @@ import {
   SERVICE_ICONS,
   Text,
 } from '../../components';
+import { PrivatePhoto } from '../../components/photo';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation';
 import { MessageBubble } from './MessageBubble';
@@ -56,6 +57,9 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
                 onPress={() => navigation.navigate('OrderTracking', { orderId: ticket.orderId })}
               />
             </Card>
+            {ticket.photoUrl ? (
+              <PrivatePhoto path={ticket.photoUrl} label={t('help.ticket.photo')} />
+            ) : null}
             <MessageBubble message={{ ...ticket, author: 'customer', refundAmount: null }} />
             {ticket.messages.map((message) => (
               <MessageBubble key={message.id} message={message} />
