@@ -1,4 +1,5 @@
 export * from './rules/cancellation.ts';
+export * from './rules/cart.ts';
 export * from './rules/coupons.ts';
 export * from './rules/item-options.ts';
 export * from './rules/loyalty.ts';

@@ -6,8 +6,10 @@ import { PaymentsModule } from '../payments/payments.module.ts';
 import { PromotionsModule } from '../promotions/promotions.module.ts';
 import { ProvidersModule } from '../providers/providers.module.ts';
 import { ArrivalService } from './arrival.service.ts';
+import { FoodHandler } from './handlers/food.handler.ts';
 import { ParcelHandler } from './handlers/parcel.handler.ts';
 import { ServiceHandlers } from './handlers/service-handlers.ts';
+import { ShopHandler } from './handlers/shop.handler.ts';
 import { TaxiHandler } from './handlers/taxi.handler.ts';
 import { OperatorOrdersController } from './operator-orders.controller.ts';
 import { OrderActionsService } from './order-actions.service.ts';
@@ -30,8 +32,10 @@ import { OrdersService } from './orders.service.ts';
   controllers: [OperatorOrdersController, OrdersController],
   providers: [
     ArrivalService,
+    FoodHandler,
     ParcelHandler,
     ServiceHandlers,
+    ShopHandler,
     TaxiHandler,
     OrderActionsService,
     OrderClosingService,

@@ -1,14 +1,29 @@
 import type { Order } from '../schemas/orders.ts';
-import type { ReturnLine } from '../schemas/returns.ts';
+import type { OrderReturn, ReturnLine } from '../schemas/returns.ts';
 import { sumBy } from '../values/numbers.ts';
 import { addMilliseconds, DAY_MS, type Timestamp } from '../values/time.ts';
 import type { OrderState } from './order-status.ts';
 import { POLICY } from './policy.ts';
 
-type ShopOrder = Pick<
+export type ShopOrder = Pick<
   Order,
   'items' | 'subtotal' | 'discount' | 'deliveryFee' | 'total' | 'refundedAmount'
 >;
+
+type ReturnStatus = OrderReturn['status'];
+type ReturnState = Pick<OrderReturn, 'status' | 'items'>;
+
+const NEXT_STATUSES: Record<ReturnStatus, readonly ReturnStatus[]> = {
+  requested: ['approved', 'rejected'],
+  // The goods may turn out to be opened when they arrive.
+  approved: ['refunded', 'rejected'],
+  rejected: [],
+  refunded: [],
+};
+
+export function canTransitionReturn(from: ReturnStatus, to: ReturnStatus): boolean {
+  return NEXT_STATUSES[from].includes(to);
+}
 
 export function getReturnDeadline(completedAt: Timestamp): Date {
   return addMilliseconds(completedAt, POLICY.returnWindowDays * DAY_MS);
@@ -27,6 +42,24 @@ export function isReturnWindowOpen(
 
 export function countReturnedUnits(lines: readonly ReturnLine[], orderItemId: string): number {
   return sumBy(lines, (line) => (line.orderItemId === orderItemId ? line.qty : 0));
+}
+
+function listReturnLines(
+  returns: readonly ReturnState[],
+  ...statuses: ReturnStatus[]
+): ReturnLine[] {
+  return returns.flatMap(({ status, items }) => (statuses.includes(status) ? items : []));
+}
+
+/** The units of a rejected return can be requested again. */
+export function countReturnableUnits(
+  order: Pick<Order, 'items'>,
+  returns: readonly ReturnState[],
+  orderItemId: string,
+): number {
+  const orderedQty = order.items.find(({ id }) => id === orderItemId)?.qty ?? 0;
+  const lines = listReturnLines(returns, 'requested', 'approved', 'refunded');
+  return orderedQty - countReturnedUnits(lines, orderItemId);
 }
 
 /** Each unit's price less its share of the discount, prorated by largest remainder. */
@@ -53,10 +86,10 @@ function prorateDiscount({
     .map((unit, rank) => (rank < unallocatedDiscount ? { ...unit, value: unit.value - 1 } : unit));
 }
 
-/** The refund for `lines`, given the lines of the returns that `order.refundedAmount` includes. */
+/** What a return of `lines` pays once the pending ones among `earlierReturns` are refunded. */
 export function calculateReturnRefund(
   order: ShopOrder,
-  previousLines: readonly ReturnLine[],
+  earlierReturns: readonly ReturnState[],
   lines: readonly ReturnLine[],
 ): number {
   const units = prorateDiscount(order);
@@ -68,6 +101,15 @@ export function calculateReturnRefund(
     const shipping = returnedUnits.length === units.length ? order.deliveryFee : 0;
     return sumBy(returnedUnits, (unit) => unit.value) + shipping;
   };
-  const value = calculateValue([...previousLines, ...lines]) - calculateValue(previousLines);
-  return Math.min(value, order.total - order.refundedAmount);
+  const refundedLines = listReturnLines(earlierReturns, 'refunded');
+  const earlierLines = [
+    ...refundedLines,
+    ...listReturnLines(earlierReturns, 'requested', 'approved'),
+  ];
+  // Refunds that the operator granted outside returns lower the value that all returns can reach.
+  const maxValue = calculateValue(refundedLines) + order.total - order.refundedAmount;
+  return (
+    Math.min(calculateValue([...earlierLines, ...lines]), maxValue) -
+    Math.min(calculateValue(earlierLines), maxValue)
+  );
 }

@@ -71,6 +71,8 @@ export const restaurantSchema = providerSummarySchema.extend({
   nextOpenAt: timestampSchema.nullable(),
   /** To the `near` parameter. Null without it, and when no road leads there. */
   delivery: z.object({ fee: z.int(), minutes: z.int(), distanceKm: z.number() }).nullable(),
+  /** Set when a search found the restaurant through this dish. */
+  matchingDish: z.string().optional(),
 });
 export type Restaurant = z.infer<typeof restaurantSchema>;
 
