@@ -38,18 +38,26 @@ export function listBookableDates(now: Date): string[] {
   );
 }
 
-/** Lists the starts at which the whole booking fits into a working period that begins on `date`. */
+function listStartTimes({ start, end }: TimeRange, stepMs: number, durationMs: number): number[] {
+  const startCount = Math.floor((end.getTime() - start.getTime() - durationMs) / stepMs) + 1;
+  return Array.from({ length: startCount }, (_, index) => start.getTime() + index * stepMs);
+}
+
+/** Lists the starts on `date` at which the whole booking fits into one working period. */
 export function listSlots(
   { offer, hours, date, openingHours, bookings }: SlotRequest,
   now: Date,
 ): Slot[] {
   const durationMs = calculateBookingDurationMs(offer, hours);
-  const stepMs = offer.slotMinutes * MINUTE_MS;
   const isBookableDate = listBookableDates(now).includes(date);
-  return getOpeningPeriods(openingHours ?? DEFAULT_WORKING_HOURS, date).flatMap((period) => {
-    const slackMs = period.end.getTime() - period.start.getTime() - durationMs;
-    return Array.from({ length: Math.max(0, Math.floor(slackMs / stepMs) + 1) }, (_, index) => {
-      const start = addMilliseconds(period.start, index * stepMs);
+  // A period of the previous day may run past midnight.
+  const startTimes = [getVanuatuDate(addMilliseconds(date, -DAY_MS)), date]
+    .flatMap((periodDate) => getOpeningPeriods(openingHours ?? DEFAULT_WORKING_HOURS, periodDate))
+    .flatMap((period) => listStartTimes(period, offer.slotMinutes * MINUTE_MS, durationMs))
+    .sort((left, right) => left - right);
+  return Array.from(new Set(startTimes), (time) => new Date(time))
+    .filter((start) => getVanuatuDate(start) === date)
+    .map((start) => {
       const end = addMilliseconds(start, durationMs);
       const isBooked = bookings.some((booking) => booking.start < end && start < booking.end);
       return {
@@ -57,5 +65,4 @@ export function listSlots(
         isAvailable: isBookableDate && start > now && !isBooked,
       };
     });
-  });
 }

@@ -6,8 +6,10 @@ import {
   descriptionSchema,
   idSchema,
   nameSchema,
+  searchTextSchema,
   timestampSchema,
 } from './fields.ts';
+import { pageQuerySchema } from './pagination.ts';
 import { providerSummarySchema } from './providers.ts';
 
 export const serviceHoursSchema = z.number().min(0.5).max(LIMITS.serviceHours).multipleOf(0.5);
@@ -36,6 +38,11 @@ export const serviceOfferSchema = serviceOfferInputSchema.required().extend({
   professional: providerSummarySchema,
 });
 export type ServiceOffer = z.infer<typeof serviceOfferSchema>;
+
+export const serviceOfferQuerySchema = pageQuerySchema.extend({
+  category: searchTextSchema.optional(),
+});
+export type ServiceOfferQuery = z.infer<typeof serviceOfferQuerySchema>;
 
 export const slotQuerySchema = z.object({
   date: dateSchema,

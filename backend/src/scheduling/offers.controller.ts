@@ -1,0 +1,68 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import {
+  nameSchema,
+  serviceOfferQuerySchema,
+  serviceOfferSchema,
+  slotDayQuerySchema,
+  slotDaySchema,
+  slotQuerySchema,
+  slotSchema,
+  type Page,
+  type ServiceOffer,
+  type ServiceOfferQuery,
+  type Slot,
+  type SlotDay,
+  type SlotDayQuery,
+  type SlotQuery,
+} from '@wantaem/domain';
+import { IdParam, Returns, ReturnsPage } from '../common/route-decorators.ts';
+import { Database } from '../database/database.ts';
+import { BookingsService } from './bookings.service.ts';
+import { mapOffer, OffersService } from './offers.service.ts';
+
+@Controller('services')
+export class OffersController {
+  constructor(
+    private readonly database: Database,
+    private readonly offers: OffersService,
+    private readonly bookings: BookingsService,
+  ) {}
+
+  @Get()
+  @ReturnsPage(serviceOfferSchema)
+  listOffers(
+    @Query({ schema: serviceOfferQuerySchema }) query: ServiceOfferQuery,
+  ): Promise<Page<ServiceOffer>> {
+    return this.offers.listOffers(query);
+  }
+
+  @Get('categories')
+  @ReturnsPage(nameSchema)
+  listCategories(): Promise<Page<string>> {
+    return this.offers.listCategories();
+  }
+
+  @Get(':id')
+  @Returns(serviceOfferSchema)
+  async getOffer(@IdParam() id: string): Promise<ServiceOffer> {
+    return mapOffer(await this.offers.getOffer(this.database, id));
+  }
+
+  @Get(':id/days')
+  @ReturnsPage(slotDaySchema)
+  listDays(
+    @IdParam() id: string,
+    @Query({ schema: slotDayQuerySchema }) query: SlotDayQuery,
+  ): Promise<Page<SlotDay>> {
+    return this.bookings.listDays(id, query);
+  }
+
+  @Get(':id/slots')
+  @ReturnsPage(slotSchema)
+  listSlots(
+    @IdParam() id: string,
+    @Query({ schema: slotQuerySchema }) query: SlotQuery,
+  ): Promise<Page<Slot>> {
+    return this.bookings.listDateSlots(id, query);
+  }
+}

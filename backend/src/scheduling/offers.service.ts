@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import {
+  LIMITS,
+  type Page,
+  type PageQuery,
+  type ServiceOffer,
+  type ServiceOfferQuery,
+} from '@wantaem/domain';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { requireRow } from '../common/api-error.ts';
+import { createPage, getPageBounds } from '../common/pagination.ts';
+import { Database, type Executor } from '../database/database.ts';
+import { mapProviderSummary } from '../providers/provider.mapper.ts';
+import { providers, type ProviderRow } from '../providers/providers.tables.ts';
+import { getImageUrl } from '../uploads/upload-urls.ts';
+import { serviceOffers, type ServiceOfferRow } from './scheduling.tables.ts';
+
+export interface OfferRecord {
+  offer: ServiceOfferRow;
+  professional: ProviderRow;
+}
+
+const isListedOffer = and(eq(serviceOffers.active, true), eq(providers.isOpen, true));
+const categoryKey = sql`lower(${serviceOffers.category})`;
+
+export function mapOffer({
+  offer: { sequence, imageId, ...offer },
+  professional,
+}: OfferRecord): ServiceOffer {
+  return {
+    ...offer,
+    imageUrl: getImageUrl(imageId),
+    professional: mapProviderSummary(professional),
+  };
+}
+
+@Injectable()
+export class OffersService {
+  constructor(private readonly database: Database) {}
+
+  listOffers(query: ServiceOfferQuery): Promise<Page<ServiceOffer>> {
+    return this.selectPage(
+      and(
+        isListedOffer,
+        query.category ? eq(categoryKey, sql`lower(${query.category})`) : undefined,
+      ),
+      query,
+    );
+  }
+
+  listOwnOffers(providerId: string, query: PageQuery): Promise<Page<ServiceOffer>> {
+    return this.selectPage(eq(serviceOffers.providerId, providerId), query);
+  }
+
+  /** The categories with the most offers come first. */
+  async listCategories(): Promise<Page<string>> {
+    const rows = await this.database.orm
+      .select({ category: sql<string>`min(${serviceOffers.category})` })
+      .from(serviceOffers)
+      .innerJoin(providers, eq(providers.id, serviceOffers.providerId))
+      .where(isListedOffer)
+      .groupBy(categoryKey)
+      .orderBy(sql`count(*) DESC`, categoryKey)
+      .limit(LIMITS.pageSize);
+    return { items: rows.map(({ category }) => category), nextCursor: null };
+  }
+
+  async getOffer({ orm }: Executor, id: string): Promise<OfferRecord> {
+    const rows = await orm
+      .select({ offer: serviceOffers, professional: providers })
+      .from(serviceOffers)
+      .innerJoin(providers, eq(providers.id, serviceOffers.providerId))
+      .where(and(eq(serviceOffers.id, id), eq(serviceOffers.active, true)));
+    return requireRow(rows, 'Offer');
+  }
+
+  private async selectPage(
+    condition: SQL | undefined,
+    query: PageQuery,
+  ): Promise<Page<ServiceOffer>> {
+    const { beforeSequence, rowLimit } = getPageBounds(query);
+    const rows = await this.database.orm
+      .select({ sequence: serviceOffers.sequence, offer: serviceOffers, professional: providers })
+      .from(serviceOffers)
+      .innerJoin(providers, eq(providers.id, serviceOffers.providerId))
+      .where(and(condition, lt(serviceOffers.sequence, beforeSequence)))
+      .orderBy(desc(serviceOffers.sequence))
+      .limit(rowLimit);
+    return createPage(rows, query, mapOffer);
+  }
+}
