@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type { Page, Wallet, WalletTransaction } from '@wantaem/domain';
 import { useApi } from '../ApiContext';
+import { refreshQueries } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
@@ -17,8 +18,22 @@ export function useWalletQuery(): UseQueryResult<Wallet> {
   });
 }
 
+/** Omits pending top-ups, which are listed as transfers. `refetch` refreshes the whole wallet. */
 export function useWalletTransactionsQuery(): PagedQueryResult<WalletTransaction> {
-  return usePagedQuery({ queryKey: queryKeys.wallet.transactions, path: '/wallet/transactions' });
+  const queryClient = useQueryClient();
+  const query = usePagedQuery<WalletTransaction>({
+    queryKey: queryKeys.wallet.transactions,
+    path: '/wallet/transactions',
+  });
+  if (!query.data) return query;
+  return {
+    ...query,
+    data: query.data.filter(({ status }) => status !== 'pending'),
+    refetch: () => {
+      refreshQueries(queryClient, queryKeys.wallet.balance, queryKeys.wallet.pendingTransfers);
+      return query.refetch();
+    },
+  };
 }
 
 export function useWalletTransactionQuery(

@@ -70,7 +70,7 @@ export function PhotoPicker({ photo, onChange, isDisabled }: PhotoPickerProps): 
           </TouchableCard>
         ))}
       </Row>
-      {picker.data?.status === 'denied' && (
+      {picker.isSuccess && picker.data.status === 'denied' && (
         <Banner
           tone="warning"
           message={t(`checkout.photo.denied.${picker.variables}`)}
