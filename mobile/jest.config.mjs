@@ -5,6 +5,9 @@ process.env.TZ = 'Europe/Paris';
 
 const { transform, transformIgnorePatterns } = expoPreset;
 
+// A zone other than Vanuatu's exposes any use of the device's zone.
+process.env.TZ = 'Europe/Paris';
+
 export default {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],

@@ -1,17 +1,10 @@
 import { migrateDatabase } from '@wantaem/backend';
-import { loadDevMap, runExpoExport, startBackend } from '@wantaem/dev';
+import { runExpoExport } from '@wantaem/dev';
 import { fileURLToPath } from 'node:url';
 import type { TestProject } from 'vitest/node';
 import { createTemporaryDatabase } from '../../backend/test/support/databases.ts';
 
 const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
-
-async function fillTemplateDatabase(databaseUrl: string) {
-  await migrateDatabase(databaseUrl);
-  const { mapData } = await loadDevMap(undefined);
-  const backend = await startBackend(databaseUrl, { mapData });
-  await backend.app.close();
-}
 
 /** With BUNDLER_URL set to a running `npm run dev`, the tests use its bundle and skip the export. */
 export default async function prepareRun(project: TestProject) {
@@ -19,7 +12,7 @@ export default async function prepareRun(project: TestProject) {
   const results = await Promise.allSettled([
     process.env.BUNDLER_URL ??
       runExpoExport('dev', ['--no-minify', '--output-dir', EXPORT_DIRECTORY]),
-    fillTemplateDatabase(template.url),
+    migrateDatabase(template.url),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) {

@@ -1,24 +1,21 @@
 import { startBackend } from '@wantaem/dev';
-import { randomUUID } from 'node:crypto';
 import { inject } from 'vitest';
-import {
-  createKeyClient,
-  createOperator,
-  type Customer,
-} from '../../backend/test/support/actors.ts';
+import { createKeyClient, createOperator } from '../../backend/test/support/actors.ts';
 import { createApiClient } from '../../backend/test/support/api-client.ts';
 import { createTemporaryDatabase } from '../../backend/test/support/databases.ts';
 import { createBrowserTest } from './browser-test.ts';
-import { serveApp } from './serve-app.ts';
+import { mapData, serveApp } from './serve-app.ts';
 
 export { expect } from 'vitest';
 export { createCustomer, createProvider } from '../../backend/test/support/actors.ts';
+export { advanceOrder, placeOrder } from '../../backend/test/support/orders.ts';
+export { createCoupon, creditWallet, recordDeposit } from '../../backend/test/support/payments.ts';
 export * from './page-checks.ts';
 
 /** The real backend on a copy of the seeded database. No simulator runs: tests play its roles. */
 async function startJourneyServer() {
   const database = await createTemporaryDatabase(inject('templateDatabaseName'));
-  const { app, apiUrl: url, inbox, standInRouter } = await startBackend(database.url);
+  const { app, apiUrl: url, inbox, standInRouter } = await startBackend(database.url, { mapData });
   const gateway = await serveApp(url, standInRouter);
   return {
     app,
@@ -43,13 +40,4 @@ export const test = createBrowserTest(startJourneyServer);
 export async function connectProvider(server: JourneyServer, providerId: string) {
   const { apiKey } = await server.operator.post(`/operator/providers/${providerId}/api-keys`);
   return createKeyClient(server, apiKey);
-}
-
-export async function creditWallet(server: JourneyServer, customer: Customer, amount: number) {
-  const { reference } = await customer.post('/wallet/topups', { amount });
-  await server.operator.post('/operator/bank-deposits', {
-    bankTransactionId: randomUUID(),
-    reference,
-    amount,
-  });
 }
