@@ -69,9 +69,14 @@ export const operatorActions = pgTable(
       .references(() => apiKeys.id),
     method: text().notNull(),
     path: text().notNull(),
+    targetId: uuid(),
+    reason: text(),
     outcome: text().$type<OperatorAction['outcome']>().notNull().default('unknown'),
     resultId: text(),
     createdAt: timestamp().notNull(),
   },
-  (table) => [index('operator_actions_sequence_index').on(table.sequence)],
+  (table) => [
+    index('operator_actions_sequence_index').on(table.sequence),
+    index('operator_actions_target_index').on(table.targetId),
+  ],
 );

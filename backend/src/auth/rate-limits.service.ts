@@ -27,6 +27,7 @@ function createSharedLimiters(config: Config, { pool }: Database) {
     codesPerRecipient: createLimiter(5, 10 * MINUTE_MS),
     dailyCodesPerRecipient: createLimiter(20, DAY_MS),
     dailyProfileCodes: createLimiter(20, DAY_MS),
+    dailyTicketPosts: createLimiter(200, DAY_MS),
     dailySms: createLimiter(config.SMS_DAILY_LIMIT, DAY_MS),
     failedCouponCodes: createLimiter(10, 10 * MINUTE_MS),
   };

@@ -10,6 +10,7 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds } from '../common/pagination.ts';
 import { createValidationError } from '../common/validation.ts';
+import { matchOptional } from '../database/conditions.ts';
 import { Database, type Executor, type Transaction } from '../database/database.ts';
 import { isConstraintViolation } from '../database/errors.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
@@ -43,9 +44,7 @@ export class ProvidersService {
     const rows = await this.database.orm
       .select()
       .from(providers)
-      .where(
-        and(lt(providers.sequence, beforeSequence), query.type && eq(providers.type, query.type)),
-      )
+      .where(and(lt(providers.sequence, beforeSequence), matchOptional(providers.type, query.type)))
       .orderBy(desc(providers.sequence))
       .limit(rowLimit);
     return createPage(rows, query, mapProvider);

@@ -3,6 +3,7 @@ import type { Page, UpdateProfileInput, User, UserSearchQuery } from '@wantaem/d
 import { and, desc, eq, getTableColumns, isNull, lt, not, sql } from 'drizzle-orm';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds } from '../common/pagination.ts';
+import { matchOptional } from '../database/conditions.ts';
 import { Database, type Executor, type Transaction } from '../database/database.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
 import { wallets } from '../ledger/ledger.tables.ts';
@@ -78,7 +79,7 @@ export class UsersService {
   async updateUser(
     executor: Executor,
     id: string,
-    changes: UpdateProfileInput | Pick<UserRow, 'deletedRequestedAt'>,
+    changes: UpdateProfileInput & { deletedRequestedAt?: string | null },
   ): Promise<User> {
     if (Object.keys(changes).length > 0) {
       requireRow(
@@ -101,8 +102,8 @@ export class UsersService {
       .where(
         and(
           lt(users.sequence, beforeSequence),
-          phone ? eq(users.phone, phone) : undefined,
-          email ? eq(users.email, email) : undefined,
+          matchOptional(users.phone, phone),
+          matchOptional(users.email, email),
           deletionFilter.if(isDeletionPending !== undefined),
         ),
       )

@@ -99,6 +99,10 @@ export const operatorActionSchema = z.object({
   apiKeyId: idSchema,
   method: z.string(),
   path: z.string(),
+  /** The `id` in the path. */
+  targetId: idSchema.nullable(),
+  /** The `reason` in the body, of which nothing else is kept. */
+  reason: z.string().nullable(),
   /** `unknown` while the request runs, and if the server stopped before it recorded the outcome. */
   outcome: z.enum(['succeeded', 'failed', 'unknown']),
   /** The `id`, or a coupon's `code`, of the entity that the action returned. */
@@ -106,3 +110,6 @@ export const operatorActionSchema = z.object({
   createdAt: timestampSchema,
 });
 export type OperatorAction = z.infer<typeof operatorActionSchema>;
+
+export const operatorActionQuerySchema = pageQuerySchema.extend({ targetId: idSchema.optional() });
+export type OperatorActionQuery = z.infer<typeof operatorActionQuerySchema>;

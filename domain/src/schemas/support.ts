@@ -16,6 +16,10 @@ export type TicketIssue = z.infer<typeof ticketIssueSchema>;
 export const ticketMessageInputSchema = z.object({ text: descriptionSchema.min(1, 'REQUIRED') });
 export type TicketMessageInput = z.infer<typeof ticketMessageInputSchema>;
 
+/** `text` is an optional closing message. */
+export const resolveTicketInputSchema = ticketMessageInputSchema.partial().default({});
+export type ResolveTicketInput = z.infer<typeof resolveTicketInputSchema>;
+
 export const ticketInputSchema = ticketMessageInputSchema.extend({
   orderId: idSchema,
   issue: ticketIssueSchema,

@@ -7,7 +7,7 @@ import type { SocialTokenVerifier } from '../auth-adapters.ts';
 
 const JWKS_URLS: Record<SocialProvider, string> = {
   google: 'https://www.googleapis.com/oauth2/v3/certs',
-  facebook: 'https://limited.facebook.com/.well-known/oauth/openid/jwks/',
+  facebook: 'https://www.facebook.com/.well-known/oauth/openid/jwks/',
 };
 
 const CLOCK_TOLERANCE_SECONDS = 30;

@@ -1,10 +1,10 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import {
   operatorActionSchema,
-  pageQuerySchema,
+  operatorActionQuerySchema,
   type OperatorAction,
   type Page,
-  type PageQuery,
+  type OperatorActionQuery,
 } from '@wantaem/domain';
 import { AllowRoles } from '../../common/access.ts';
 import { ReturnsPage } from '../../common/route-decorators.ts';
@@ -17,7 +17,9 @@ export class OperatorActionsController {
 
   @Get()
   @ReturnsPage(operatorActionSchema)
-  listActions(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<OperatorAction>> {
+  listActions(
+    @Query({ schema: operatorActionQuerySchema }) query: OperatorActionQuery,
+  ): Promise<Page<OperatorAction>> {
     return this.actions.listActions(query);
   }
 }

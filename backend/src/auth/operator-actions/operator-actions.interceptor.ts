@@ -4,9 +4,10 @@ import {
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
-import { from, lastValueFrom, type Observable } from 'rxjs';
+import { idSchema, reasonInputSchema } from '@wantaem/domain';
 import type { Request } from 'express';
-import type { AuthenticatedRequest } from '../../common/access.ts';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import type { Principal } from '../../common/access.ts';
 import { OperatorActionsService } from './operator-actions.service.ts';
 
 const READ_METHODS = ['GET', 'HEAD'];
@@ -16,13 +17,16 @@ export class OperatorActionsInterceptor implements NestInterceptor {
   constructor(private readonly actions: OperatorActionsService) {}
 
   intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
-    const request = context.switchToHttp().getRequest<Request & Partial<AuthenticatedRequest>>();
+    const request = context.switchToHttp().getRequest<Request & { principal?: Principal }>();
     const { principal, method } = request;
     if (principal?.role !== 'operator' || READ_METHODS.includes(method)) return next.handle();
-    return from(
-      this.actions.recordAction({ apiKeyId: principal.id, method, path: request.path }, () =>
-        lastValueFrom(next.handle()),
-      ),
-    );
+    const action = {
+      apiKeyId: principal.id,
+      method,
+      path: request.path,
+      targetId: idSchema.safeParse(request.params.id).data ?? null,
+      reason: reasonInputSchema.safeParse(request.body).data?.reason ?? null,
+    };
+    return from(this.actions.recordAction(action, () => lastValueFrom(next.handle())));
   }
 }

@@ -1,11 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
-import type { OperatorAction, Page, PageQuery } from '@wantaem/domain';
-import { desc, eq, lt } from 'drizzle-orm';
+import type { OperatorAction, OperatorActionQuery, Page } from '@wantaem/domain';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { Clock } from '../../common/clock.ts';
 import { LOGGER, type Logger } from '../../common/logger.ts';
 import { createPage, getPageBounds } from '../../common/pagination.ts';
+import { matchOptional } from '../../database/conditions.ts';
 import { Database } from '../../database/database.ts';
 import { operatorActions } from '../auth.tables.ts';
 
@@ -21,7 +22,7 @@ export class OperatorActionsService {
 
   /** Writes the record first, so that no crash leaves an action without one. */
   async recordAction(
-    request: Pick<OperatorAction, 'apiKeyId' | 'method' | 'path'>,
+    request: Pick<OperatorAction, 'apiKeyId' | 'method' | 'path' | 'targetId' | 'reason'>,
     performAction: () => Promise<unknown>,
   ): Promise<unknown> {
     const id = randomUUID();
@@ -42,12 +43,17 @@ export class OperatorActionsService {
     }
   }
 
-  async listActions(query: PageQuery): Promise<Page<OperatorAction>> {
+  async listActions(query: OperatorActionQuery): Promise<Page<OperatorAction>> {
     const { beforeSequence, rowLimit } = getPageBounds(query);
     const rows = await this.database.orm
       .select()
       .from(operatorActions)
-      .where(lt(operatorActions.sequence, beforeSequence))
+      .where(
+        and(
+          matchOptional(operatorActions.targetId, query.targetId),
+          lt(operatorActions.sequence, beforeSequence),
+        ),
+      )
       .orderBy(desc(operatorActions.sequence))
       .limit(rowLimit);
     return createPage(rows, query, ({ sequence, ...action }) => action);
