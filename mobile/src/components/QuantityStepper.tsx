@@ -1,6 +1,7 @@
 import { LIMITS } from '@wantaem/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ interface QuantityStepperProps {
   label: string;
   value: number;
   onChange: (value: number) => void;
+  /** Turns the minus button into a remove button at `min`. */
+  onRemove?: () => void;
   min?: number;
   max?: number;
   step?: number;
@@ -26,6 +29,7 @@ export function QuantityStepper({
   label,
   value,
   onChange,
+  onRemove,
   min = 1,
   max = LIMITS.quantity,
   step = 1,
@@ -37,13 +41,22 @@ export function QuantityStepper({
   const fillColor = useFillColor();
   return (
     <View style={[styles.stepper, isLarge && styles.large, { backgroundColor: colors[fillColor] }]}>
-      <IconButton
-        variant="plain"
-        icon={Minus}
-        label={t('common.decrease', { name: label })}
-        isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, Math.min(max, value - step)))}
-      />
+      {onRemove && value <= min ? (
+        <IconButton
+          variant="plain"
+          icon={Trash}
+          label={t('common.removeItem', { name: label })}
+          onPress={onRemove}
+        />
+      ) : (
+        <IconButton
+          variant="plain"
+          icon={Minus}
+          label={t('common.decrease', { name: label })}
+          isDisabled={value <= min}
+          onPress={() => onChange(Math.max(min, Math.min(max, value - step)))}
+        />
+      )}
       <Text aria-live="polite" weight="medium" align="center" style={styles.value}>
         {formatNumber(value)}
       </Text>

@@ -1,14 +1,20 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the screen is removed. `hasChanges` must be false before a save navigates away. */
+/** Asks before leaving the screen. `hasChanges` must be false before a save navigates away. */
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const isFocused = useIsFocused();
+  usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
   return (
     <ConfirmSheet
       isDestructive
