@@ -2,6 +2,8 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -10,6 +12,7 @@ import {
   type CancelOrderInput,
   type Order,
   type OrderListQuery,
+  type Page,
   type RatingInput,
 } from '@wantaem/domain';
 import { useApi } from '../ApiContext';
@@ -34,8 +37,18 @@ export function useOrderQuery(orderId: string): UseQueryResult<Order> {
   });
 }
 
+type OrderFilter = Pick<OrderListQuery, 'state' | 'service'>;
+
+/** Filters the cached list of all services, so that a filter applies at once, also offline. */
+function filterCachedOrders(queryClient: QueryClient, { state, service }: OrderFilter) {
+  const items = queryClient
+    .getQueryData<InfiniteData<Page<Order>>>(queryKeys.orders.list({ state }))
+    ?.pages.flatMap((page) => page.items.filter((order) => order.service === service));
+  return items?.length ? { pages: [{ items, nextCursor: null }], pageParams: [null] } : undefined;
+}
+
 export function useOrdersQuery(
-  filter: Pick<OrderListQuery, 'state' | 'service'> = {},
+  filter: OrderFilter = {},
   { isEnabled = true }: { isEnabled?: boolean } = {},
 ): PagedQueryResult<Order> {
   const queryClient = useQueryClient();
@@ -44,6 +57,7 @@ export function useOrdersQuery(
     path: '/orders',
     params: filter,
     enabled: isEnabled,
+    placeholderData: () => filterCachedOrders(queryClient, filter),
     mapItem: (order) => reconcileOrder(queryClient, order),
     refetchInterval: ({ state }) =>
       filter.state === 'active' && state.data?.pages[0]?.items.length ? POLL_INTERVAL_MS : false,

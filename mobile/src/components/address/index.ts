@@ -1,3 +1,4 @@
+export { AddressList } from './AddressList';
 export { DeliveryAddressChip } from './DeliveryAddressChip';
 export { DeliveryAddressRow } from './DeliveryAddressRow';
 export { LocationBanner } from './LocationBanner';
@@ -13,3 +14,4 @@ export { completeAddressSelection, useAddressPicker } from './useAddressPicker';
 export { useCurrentAddress, usePositionAddress } from './usePositionAddress';
 export { useDeliveryAddress } from './useDeliveryAddress';
 export { useDeviceLocation } from './useDeviceLocation';
+export { useKnownAddresses } from './useKnownAddresses';

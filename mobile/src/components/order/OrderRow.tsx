@@ -2,6 +2,7 @@ import type { Order } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { TouchableCard } from '../Card';
 import { IconCircle } from '../IconCircle';
 import { SERVICE_ICONS } from '../icons';
@@ -10,7 +11,6 @@ import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { calculateNetCost, calculateNetRefund } from './orderAmounts';
 import { OrderStatusBadge } from './OrderStatusBadge';
-import { useOpenOrder } from './useOpenOrder';
 import { useOrderText } from './useOrderText';
 
 function useOrderSummary(order: Order): string {
@@ -37,14 +37,14 @@ interface OrderRowProps {
 export function OrderRow({ order, onPress, isSelected }: OrderRowProps): ReactElement {
   const { formatTime, formatVatu } = useFormat();
   const { getTitle, getStatusLabel } = useOrderText();
-  const openOrder = useOpenOrder();
+  const navigation = useAppNavigation();
   const details = joinDetails(formatTime(order.createdAt), useOrderSummary(order));
   const amount = formatVatu(order.status === 'completed' ? order.total : calculateNetCost(order));
   return (
     <TouchableCard
       label={joinLabels(getTitle(order), details, amount, getStatusLabel(order))}
       isSelected={isSelected}
-      onPress={onPress ?? (() => openOrder(order))}
+      onPress={onPress ?? (() => navigation.navigate('OrderTracking', { orderId: order.id }))}
     >
       <Row>
         <IconCircle icon={SERVICE_ICONS[order.service]} />

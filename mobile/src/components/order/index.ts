@@ -1,7 +1,9 @@
+export { calculateNetCost, calculatePaidAmount } from './orderAmounts';
+export { OrderDetails } from './OrderDetails';
 export { OrderEta } from './OrderEta';
 export { OrderImage } from './OrderImage';
 export { OrderLines } from './OrderLines';
 export { OrderProgressBar } from './OrderProgressBar';
 export { OrderRow } from './OrderRow';
-export { useOpenOrder } from './useOpenOrder';
+export { ProviderCard } from './ProviderCard';
 export { useOrderText } from './useOrderText';

@@ -9,6 +9,7 @@ export type OrderParamList = {
   AddressPicker: AddressPickerParams;
   AddressPin: AddressPickerParams;
   TaxiBooking: { pickup?: SelectedAddress | null; dropoff?: SelectedAddress };
+  /** Shows the outcome and the receipt once the order has ended. */
   OrderTracking: { orderId: string };
   Receipt: { orderId: string };
   Orders: undefined;

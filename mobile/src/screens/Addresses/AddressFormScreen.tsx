@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addressInputSchema } from '@wantaem/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveAddressMutation } from '../../api/queries/addresses';
-import { Button, ErrorBanner, FormTextField } from '../../components';
+import { Button, DiscardChangesSheet, ErrorBanner, FormTextField } from '../../components';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { DeleteAddressButton } from './DeleteAddressButton';
 import { PinEditor } from './PinEditor';
@@ -18,12 +18,18 @@ export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactE
   const navigation = useAppNavigation();
   const pin = usePin(address);
   const saving = useSaveAddressMutation(address?.id);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { label: address?.label ?? '', notes: address?.notes ?? '' },
   });
 
-  const closeForm = () => navigation.goBack();
+  // The screen closes one render after a save or deletion, once the discard prompt is disabled.
+  const [isFinished, setIsFinished] = useState(false);
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  const closeForm = () => setIsFinished(true);
   const submitForm = handleSubmit(({ label, notes }) => {
     if (!pin.address) return;
     saving.mutate({ ...pin.address, label, notes: notes || null }, { onSuccess: closeForm });
@@ -60,6 +66,7 @@ export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactE
         label={t('addresses.form.notes')}
         placeholder={t('addresses.form.notesExample')}
       />
+      <DiscardChangesSheet hasChanges={formState.isDirty && !isFinished} />
     </PinEditor>
   );
 }

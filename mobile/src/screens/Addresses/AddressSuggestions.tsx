@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddressesQuery } from '../../api/queries/addresses';
-import { useOrdersQuery } from '../../api/queries/orders';
 import { SectionHeading } from '../../components';
-import type { SelectedAddress } from '../../components/address';
-import { AddressList } from './AddressList';
+import { AddressList, useKnownAddresses, type SelectedAddress } from '../../components/address';
 import { PlaceResults } from './PlaceResults';
-import { listRecentAddresses } from './recentAddresses';
 
 interface AddressSuggestionsProps {
   onSelect: (address: SelectedAddress) => void;
@@ -19,10 +15,7 @@ export function AddressSuggestions({
   onChooseOnMap,
 }: AddressSuggestionsProps): ReactElement {
   const { t } = useTranslation();
-  const { data: saved = [] } = useAddressesQuery();
-  const { data: activeOrders = [] } = useOrdersQuery({ state: 'active' });
-  const { data: pastOrders = [] } = useOrdersQuery({ state: 'past' });
-  const recent = listRecentAddresses([...activeOrders, ...pastOrders], saved);
+  const { saved, recent } = useKnownAddresses();
   if (saved.length + recent.length === 0) {
     return (
       <>

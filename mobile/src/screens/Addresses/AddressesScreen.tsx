@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddressesQuery } from '../../api/queries/addresses';
 import { Button, EmptyState, QueryState, Screen } from '../../components';
+import { AddressList } from '../../components/address';
 import { useAppNavigation } from '../../navigation';
-import { AddressList } from './AddressList';
 
 export function AddressesScreen(): ReactElement {
   const { t } = useTranslation();

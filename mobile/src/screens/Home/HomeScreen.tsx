@@ -1,20 +1,93 @@
-import { DrawerActions } from '@react-navigation/native';
+import { DrawerActions, useIsFocused } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '../../components';
+import { useOrdersQuery } from '../../api/queries/orders';
+import { IconButton, OfflineBanner, Row } from '../../components';
+import {
+  LocationBanner,
+  TripCard,
+  useCurrentAddress,
+  useDeviceLocation,
+  type SelectedAddress,
+} from '../../components/address';
+import { AttemptBanner } from '../../components/checkout';
+import { createCenterCamera, ZOOM_LEVELS } from '../../components/map/camera';
+import { LocateButton } from '../../components/map/LocateButton';
+import { MapLayout } from '../../components/map/MapLayout';
+import { createStopMarkers } from '../../components/map/stopMarkers';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useAppNavigation } from '../../navigation';
+import { usePlatform } from '../../platform';
+import { PendingTransferCards } from '../BankTransfer/PendingTransferCards';
+import { PromoBanner } from '../Promotions/PromoBanner';
+import { ActiveOrderStrip } from './ActiveOrderStrip';
+import { ServiceButtons } from './ServiceButtons';
+import { WalletPill } from './WalletPill';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { MapView } = usePlatform();
   const navigation = useAppNavigation();
+
+  // Home stays mounted below every screen, and uses no mobile data while it is covered.
+  const queryOptions = { isEnabled: useIsFocused() };
+  const { data: activeOrders = [] } = useOrdersQuery({ state: 'active' }, queryOptions);
+  // Keeps the history and the recent addresses available offline.
+  useOrdersQuery({ state: 'past' }, queryOptions);
+
+  // A null pickup follows the device. Each new selection object recentres the map.
+  const [selection, setSelection] = useState<{ pickup: SelectedAddress | null }>({ pickup: null });
+  const { position } = useDeviceLocation();
+  const currentAddress = useCurrentAddress();
+  const mapProps = useMemo(() => {
+    const pickup = selection.pickup ?? position;
+    return {
+      camera: createCenterCamera(pickup, ZOOM_LEVELS.neighborhood),
+      markers: createStopMarkers(pickup, null),
+    };
+  }, [selection, position]);
+
   return (
-    <Screen title={t('common.appName')} hasBackButton={false}>
-      <IconButton
-        icon={Menu}
-        label={t('common.menu.open')}
-        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      />
-    </Screen>
+    <MapLayout
+      maxHeight="50%"
+      renderMap={(padding) => (
+        <MapView {...mapProps} padding={padding} accessibilityLabel={t('home.map')} />
+      )}
+      header={
+        <>
+          <IconButton
+            icon={Menu}
+            label={t('common.menu.open')}
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+          <Row>
+            <WalletPill />
+            <NotificationBell />
+          </Row>
+        </>
+      }
+      overlay={
+        <>
+          <TripCard
+            pickup={selection.pickup ?? currentAddress}
+            dropoff={null}
+            onPickupChange={(pickup) => setSelection({ pickup })}
+            onDropoffChange={(dropoff) =>
+              navigation.navigate('TaxiBooking', { ...selection, dropoff })
+            }
+          />
+          <OfflineBanner />
+          <LocationBanner />
+        </>
+      }
+      floatingButton={<LocateButton onLocate={() => setSelection({ pickup: null })} />}
+    >
+      <AttemptBanner />
+      <ServiceButtons onTaxiPress={() => navigation.navigate('TaxiBooking', selection)} />
+      <ActiveOrderStrip orders={activeOrders} />
+      <PendingTransferCards />
+      <PromoBanner />
+    </MapLayout>
   );
 }

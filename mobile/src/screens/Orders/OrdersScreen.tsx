@@ -11,7 +11,10 @@ const ORDER_STATES = ['active', 'past'] as const;
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [state, setState] = useState<(typeof ORDER_STATES)[number]>('active');
+  const { data: activeOrders } = useOrdersQuery({ state: 'active' });
+  const [state, setState] = useState<(typeof ORDER_STATES)[number]>(
+    activeOrders?.length === 0 ? 'past' : 'active',
+  );
   const [service, setService] = useState<Service>();
   const query = useOrdersQuery({ state, service });
   return (

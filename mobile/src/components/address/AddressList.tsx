@@ -1,8 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { Card, IconCircle, joinDetails, ListRow, SectionHeading } from '../../components';
-import type { SelectedAddress } from '../../components/address';
+import { Card } from '../Card';
+import { IconCircle } from '../IconCircle';
+import { joinDetails } from '../joinText';
+import { ListRow } from '../ListRow';
+import { SectionHeading } from '../SectionHeading';
+import type { SelectedAddress } from './selectedAddress';
 
 interface AddressListProps<Item> {
   title?: string;

@@ -1,0 +1,48 @@
+import type { Order } from '@wantaem/domain';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createStopMarkers } from '../../components/map/stopMarkers';
+import { usePlatform, type MapPadding } from '../../platform';
+import { useTrackedPosition } from './useTrackedPosition';
+import { useTrackedRoute } from './useTrackedRoute';
+
+/** Each new object fits the map to the route again. */
+export type CameraRequest = { kind: 'fit' };
+
+interface TrackingMapProps {
+  order: Order;
+  cameraRequest: CameraRequest;
+  padding: MapPadding;
+}
+
+export function TrackingMap({ order, cameraRequest, padding }: TrackingMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { ping, status } = useTrackedPosition(order.id);
+  const { nextStop, legPoints, remainingPath } = useTrackedRoute(order, ping);
+  const camera = useMemo(
+    () => ({ ...cameraRequest, points: legPoints }),
+    [cameraRequest, legPoints],
+  );
+
+  const markers = createStopMarkers(order.pickup, nextStop === 'dropoff' ? order.dropoff : null);
+  if (ping) {
+    markers.push({
+      id: 'vehicle',
+      kind: order.service === 'taxi' ? 'taxi' : 'courier',
+      position: ping,
+      heading: ping.heading,
+      isStale: status !== 'live',
+    });
+  }
+
+  return (
+    <MapView
+      camera={camera}
+      markers={markers}
+      route={remainingPath}
+      padding={padding}
+      accessibilityLabel={t('tracking.map')}
+    />
+  );
+}
