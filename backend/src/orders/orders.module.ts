@@ -5,8 +5,10 @@ import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { PaymentsModule } from '../payments/payments.module.ts';
 import { PromotionsModule } from '../promotions/promotions.module.ts';
 import { ProvidersModule } from '../providers/providers.module.ts';
+import { SchedulingModule } from '../scheduling/scheduling.module.ts';
 import { ArrivalService } from './arrival.service.ts';
 import { FoodHandler } from './handlers/food.handler.ts';
+import { HomeServiceHandler } from './handlers/home-service.handler.ts';
 import { ParcelHandler } from './handlers/parcel.handler.ts';
 import { ServiceHandlers } from './handlers/service-handlers.ts';
 import { ShopHandler } from './handlers/shop.handler.ts';
@@ -28,11 +30,13 @@ import { OrdersService } from './orders.service.ts';
     PaymentsModule,
     PromotionsModule,
     ProvidersModule,
+    SchedulingModule,
   ],
   controllers: [OperatorOrdersController, OrdersController],
   providers: [
     ArrivalService,
     FoodHandler,
+    HomeServiceHandler,
     ParcelHandler,
     ServiceHandlers,
     ShopHandler,
