@@ -86,8 +86,10 @@ function defineCustomerListQuery(name: string, stateCondition?: SQL) {
   );
 }
 
+export const STATE_CONDITIONS = { active: isNull(orders.endedAt), past: isNotNull(orders.endedAt) };
+
 export const customerListQueries = {
   all: defineCustomerListQuery('select_customer_orders'),
-  active: defineCustomerListQuery('select_active_customer_orders', isNull(orders.endedAt)),
-  past: defineCustomerListQuery('select_past_customer_orders', isNotNull(orders.endedAt)),
+  active: defineCustomerListQuery('select_active_customer_orders', STATE_CONDITIONS.active),
+  past: defineCustomerListQuery('select_past_customer_orders', STATE_CONDITIONS.past),
 };

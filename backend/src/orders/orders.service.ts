@@ -7,7 +7,12 @@ import { createPage, getPageBounds } from '../common/pagination.ts';
 import { matchOptional } from '../database/conditions.ts';
 import { Database, type Executor, type Transaction } from '../database/database.ts';
 import { BankTransfersService } from '../payments/bank-transfers.service.ts';
-import { customerListQueries, selectCustomerOrder, selectOrderRecords } from './order-queries.ts';
+import {
+  customerListQueries,
+  selectCustomerOrder,
+  selectOrderRecords,
+  STATE_CONDITIONS,
+} from './order-queries.ts';
 import { mapOrder, type OrderRecord } from './order.mapper.ts';
 import { orders, type OrderRow } from './orders.tables.ts';
 
@@ -65,6 +70,8 @@ export class OrdersService {
     const condition = and(
       matchOptional(orders.sequence, sequence),
       matchOptional(orders.status, query.status),
+      matchOptional(orders.service, query.service),
+      query.state && STATE_CONDITIONS[query.state],
       lt(orders.sequence, beforeSequence),
     );
     return this.createOrderPage(

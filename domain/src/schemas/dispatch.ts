@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ORDER_STATUSES } from '../rules/order-status.ts';
 import { idSchema, noteSchema, searchTextSchema } from './fields.ts';
 import { parcelSchema } from './order-inputs.ts';
-import { orderSchema } from './orders.ts';
+import { orderListQuerySchema, orderSchema } from './orders.ts';
 import { pageQuerySchema } from './pagination.ts';
 
 const etaMinutes = z.int().min(0).max(100_000).optional();
@@ -21,7 +21,7 @@ export type RejectOrderInput = z.infer<typeof rejectOrderInputSchema>;
 export const statusInputSchema = z.object({ status: z.enum(ORDER_STATUSES), etaMinutes });
 export type StatusInput = z.infer<typeof statusInputSchema>;
 
-export const operatorOrderQuerySchema = pageQuerySchema.extend({
+export const operatorOrderQuerySchema = orderListQuerySchema.extend({
   number: searchTextSchema.optional(),
   status: z.enum(ORDER_STATUSES).optional(),
 });
