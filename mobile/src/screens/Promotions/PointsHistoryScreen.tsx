@@ -41,7 +41,7 @@ function LoyaltyEntryRow({ reason, points, orderId, orderNumber, createdAt }: Lo
           {pointsText}
         </Text>
       }
-      onPress={orderId ? () => navigation.navigate('Receipt', { orderId }) : undefined}
+      onPress={orderId ? () => navigation.navigate('OrderTracking', { orderId }) : undefined}
     />
   );
 }
