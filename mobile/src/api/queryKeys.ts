@@ -34,7 +34,8 @@ export const queryKeys = {
     all: ['restaurants'],
     cuisines: ['restaurants', 'cuisines'],
     list: (filter: object) => ['restaurants', 'list', filter] as const,
-    menu: (restaurantId: string) => ['restaurants', 'menu', restaurantId] as const,
+    menu: (restaurantId: string | null, params: object) =>
+      ['restaurants', 'menu', restaurantId, params] as const,
   },
   products: {
     all: ['products'],

@@ -1,0 +1,153 @@
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  formatCoordinates,
+  type CatalogQuery,
+  type Coordinates,
+  type Menu,
+  type Page,
+  type Product,
+  type Restaurant,
+  type RestaurantQuery,
+} from '@wantaem/domain';
+import { useCallback } from 'react';
+import { useIsOffline } from '../../stores/connectionStore';
+import type { ApiClient } from '../apiClient';
+import { useApi } from '../ApiContext';
+import { hasErrorCode } from '../apiError';
+import { POLL_INTERVAL_MS } from '../queryClient';
+import { queryKeys } from '../queryKeys';
+import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
+
+function createNearParams(position: Coordinates | null): { near?: string } {
+  return position ? { near: formatCoordinates(position) } : {};
+}
+
+/** Keeps results on screen while the next load. Offline, they would pass for the new filter's. */
+function usePreviousResults(): typeof keepPreviousData | undefined {
+  return useIsOffline() ? undefined : keepPreviousData;
+}
+
+function useNameListQuery(queryKey: readonly string[], path: string): UseQueryResult<string[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => (await api.get<Page<string>>(path, { signal })).items,
+  });
+}
+
+export function useCuisinesQuery(): UseQueryResult<string[]> {
+  return useNameListQuery(queryKeys.restaurants.cuisines, '/restaurants/cuisines');
+}
+
+export function useProductCategoriesQuery(): UseQueryResult<string[]> {
+  return useNameListQuery(queryKeys.products.categories, '/products/categories');
+}
+
+export function useRestaurantsQuery(
+  filter: Pick<RestaurantQuery, 'q' | 'cuisine'>,
+  dropoff: Coordinates | null,
+): PagedQueryResult<Restaurant> {
+  const params = { ...filter, ...createNearParams(dropoff) };
+  return usePagedQuery<Restaurant>({
+    queryKey: queryKeys.restaurants.list(params),
+    path: '/restaurants',
+    params,
+    placeholderData: usePreviousResults(),
+  });
+}
+
+export function useMenuQuery(
+  restaurantId: string | null,
+  dropoff: Coordinates | null,
+): UseQueryResult<Menu> {
+  const api = useApi();
+  const params = createNearParams(dropoff);
+  return useQuery({
+    queryKey: queryKeys.restaurants.menu(restaurantId, params),
+    queryFn: restaurantId
+      ? ({ signal }) => api.get<Menu>(`/restaurants/${restaurantId}/menu`, { params, signal })
+      : skipToken,
+    // Ordering becomes possible at the opening time without a manual refresh.
+    refetchInterval: ({ state }) => {
+      const nextOpenAt = state.data?.restaurant.nextOpenAt;
+      return nextOpenAt ? Math.max(POLL_INTERVAL_MS, Date.parse(nextOpenAt) - Date.now()) : false;
+    },
+  });
+}
+
+export function useProductsQuery(
+  params: Pick<CatalogQuery, 'q' | 'category'>,
+): PagedQueryResult<Product> {
+  return usePagedQuery<Product>({
+    queryKey: queryKeys.products.list(params),
+    path: '/products',
+    params,
+    placeholderData: usePreviousResults(),
+  });
+}
+
+function findListedProduct(queryClient: QueryClient, productId: string): Product | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Product>>>({
+      queryKey: queryKeys.products.list({}),
+      type: 'active',
+    })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === productId);
+}
+
+function createProductOptions(api: ApiClient, productId: string) {
+  return queryOptions({
+    queryKey: queryKeys.products.detail(productId),
+    // Null replaces a cached product that was withdrawn, which an error would leave on screen.
+    queryFn: ({ signal }) =>
+      api.get<Product>(`/products/${productId}`, { signal }).catch((error: unknown) => {
+        if (hasErrorCode(error, 'NOT_FOUND')) return null;
+        throw error;
+      }),
+  });
+}
+
+export function useProductQuery(productId: string): UseQueryResult<Product | null> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...createProductOptions(useApi(), productId),
+    // Any listed product opens at once, also offline.
+    initialData: () => findListedProduct(queryClient, productId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useProductQueries(productIds: readonly string[]): UseQueryResult<Product | null>[] {
+  const api = useApi();
+  return useQueries({ queries: productIds.map((id) => createProductOptions(api, id)) });
+}
+
+/** Refetches the given menu or products, to learn their current prices and availability. */
+export function useCatalogRefresh(): (
+  providerId: string,
+  itemIds: readonly string[],
+) => Promise<unknown> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (providerId, itemIds) => {
+      const keys = [
+        queryKeys.restaurants.menu(providerId, {}),
+        ...[...new Set(itemIds)].map(queryKeys.products.detail),
+      ];
+      return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    },
+    [queryClient],
+  );
+}

@@ -1,0 +1,79 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogRefresh } from '../../../api/queries/catalog';
+import { useFormat } from '../../../i18n';
+import { selectProviderLines, useCartStore, type CartProvider } from '../../../stores/cartStore';
+import { DeliveryAddressRow } from '../../address';
+import { Banner } from '../../Banner';
+import { Card } from '../../Card';
+import { PaymentSection, PlaceOrderButton, QuoteBreakdown } from '../../checkout';
+import { Screen } from '../../Screen';
+import { SectionHeading } from '../../SectionHeading';
+import { ClosedBanner } from '../ClosedBanner';
+import { CartCheckoutScope, useCartCheckout } from './CartCheckoutContext';
+import { CartLines } from './CartLines';
+
+/** The checkout screen for one restaurant's or merchant's lines. */
+export function CartCheckout({ provider }: { provider: CartProvider }): ReactElement {
+  const { t } = useTranslation();
+  const refreshItems = useCatalogRefresh();
+  const refreshCatalog = useCallback(() => {
+    const lines = selectProviderLines(useCartStore.getState(), provider.id);
+    return refreshItems(
+      provider.id,
+      lines.map((line) => line.refId),
+    );
+  }, [refreshItems, provider.id]);
+  return (
+    <CartCheckoutScope provider={provider} refreshCatalog={refreshCatalog}>
+      <Screen title={t('catalog.checkout')} onRefresh={refreshCatalog} footer={<CheckoutFooter />}>
+        <DeliveryAddressRow />
+        <ProviderHeading name={provider.name} />
+        <Card>
+          <CartLines providerId={provider.id} />
+        </Card>
+        <CheckoutTotals />
+      </Screen>
+    </CartCheckoutScope>
+  );
+}
+
+function ProviderHeading({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormat();
+  const { quote, previousQuote } = useCartCheckout().checkout;
+  const { minutes, expectedDeliveryAt } = quote ?? previousQuote ?? {};
+  const arrivalTime = minutes
+    ? t('food.arrival', { duration: formatDuration(minutes) })
+    : undefined;
+  const arrivalDate =
+    expectedDeliveryAt && t('shop.arrival', { date: formatDate(expectedDeliveryAt) });
+  return <SectionHeading title={name} detail={arrivalDate ?? arrivalTime} />;
+}
+
+function CheckoutTotals() {
+  const { checkout } = useCartCheckout();
+  return (
+    <>
+      <PaymentSection checkout={checkout} />
+      <QuoteBreakdown checkout={checkout} />
+    </>
+  );
+}
+
+function CheckoutFooter() {
+  const { t } = useTranslation();
+  const { checkout, hasLineIssue, isClosed, nextOpenAt } = useCartCheckout();
+  if (!hasLineIssue && !isClosed) return <PlaceOrderButton checkout={checkout} />;
+  return (
+    <>
+      {isClosed ? (
+        <ClosedBanner nextOpenAt={nextOpenAt} />
+      ) : (
+        <Banner tone="warning" message={t('catalog.line.review')} />
+      )}
+      {/* The server's error would repeat the banner above in less specific words. */}
+      <PlaceOrderButton checkout={{ ...checkout, error: null }} isDisabled />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+export { CartButton } from './cart/CartButton';
+export { CartCheckout } from './cart/CartCheckout';
+export { CartLines } from './cart/CartLines';
+export { EmptyCart } from './cart/EmptyCart';
+export { useCartCatalog } from './cart/useCartCatalog';
+export { CatalogFilters, NoResults, useCatalogFilter } from './CatalogFilters';
+export { ClosedBanner, useOpeningText } from './ClosedBanner';
+export { ItemFooter } from './item/ItemFooter';
+export { ItemImage } from './item/ItemImage';
+export { ItemSheet } from './item/ItemSheet';
+export { OptionPicker } from './item/OptionPicker';
+export { StockBadge, useStockText } from './item/StockBadge';
+export { useItemForm } from './item/useItemForm';
+export { useCategoryName } from './useCategoryName';

@@ -1,0 +1,47 @@
+import type { Restaurant } from '@wantaem/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, OfflineBanner, RemoteImage, Text } from '../../components';
+import { ClosedBanner } from '../../components/catalog';
+import { spacing } from '../../theme';
+import { SECTION_BAR_HEIGHT } from './MenuTopBar';
+import { RestaurantSummary, useDeliveryText } from './RestaurantSummary';
+
+const COVER_HEIGHT = 176;
+
+interface MenuHeaderProps {
+  restaurant: Restaurant;
+  savedAt: number;
+  /** The section chips. */
+  children: ReactNode;
+}
+
+export function MenuHeader({ restaurant, savedAt, children }: MenuHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const deliveryText = useDeliveryText(restaurant);
+  return (
+    <>
+      <RemoteImage
+        imageUrl={restaurant.imageUrl}
+        size="large"
+        fallback="food"
+        style={{ height: insets.top + COVER_HEIGHT }}
+      />
+      <Column gap="sm" style={styles.details}>
+        <RestaurantSummary restaurant={restaurant} titleVariant="headline" detail={deliveryText} />
+        {restaurant.description ? (
+          <Text color="textSecondary">{restaurant.description}</Text>
+        ) : null}
+        {!restaurant.isOpen && <ClosedBanner nextOpenAt={restaurant.nextOpenAt} />}
+        <OfflineBanner savedAt={savedAt} />
+      </Column>
+      <View style={styles.sections}>{children}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { padding: spacing.lg, paddingBottom: spacing.xs },
+  sections: { height: SECTION_BAR_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMenuQuery } from '../../api/queries/catalog';
+import { QueryState, Screen } from '../../components';
+import { useDeliveryAddress } from '../../components/address';
+import { CartButton, ItemSheet } from '../../components/catalog';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import type { ScreenProps } from '../../navigation';
+import { useCartProviders } from '../../stores/cartStore';
+import { createStyles, spacing } from '../../theme';
+import { MenuList } from './MenuList';
+
+export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomPadding = useBottomPadding();
+  const { restaurantId } = route.params;
+  const query = useMenuQuery(restaurantId, useDeliveryAddress());
+  const hasCart = useCartProviders('food').some(({ id }) => id === restaurantId);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const menu = query.data;
+  if (!menu) {
+    return (
+      <Screen title={t('common.services.food')}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const openItem = menu.items.find(({ id }) => id === openItemId);
+  return (
+    <View style={styles.screen}>
+      <MenuList
+        menu={menu}
+        savedAt={query.dataUpdatedAt}
+        bottomPadding={hasCart ? 0 : bottomPadding}
+        onRefresh={query.refetch}
+        onItemPress={setOpenItemId}
+      />
+      {hasCart && (
+        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+          <CartButton service="food" />
+        </View>
+      )}
+      {openItem && (
+        <ItemSheet
+          key={openItem.id}
+          item={openItem}
+          provider={{ service: 'food', id: restaurantId, name: menu.restaurant.name }}
+          isProviderClosed={!menu.restaurant.isOpen}
+          onClose={() => setOpenItemId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));
