@@ -15,7 +15,12 @@ const databaseConfigSchema = z.object({
 
 const configSchema = databaseConfigSchema.extend({
   JWT_SECRET: z.string().min(32),
-  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: /^https?$/ })
+    .refine(
+      (url) => !/^\w+:\/\/[^/?]*@/.test(url),
+      'Expected no user or password; set SMS_GATEWAY_TOKEN instead',
+    ),
   BANK_NAME: requiredText,
   BANK_ACCOUNT_NAME: requiredText,
   BANK_ACCOUNT_NUMBER: requiredText,

@@ -20,6 +20,8 @@ export const jsonb = customType<{ data: unknown; driverData: string | null }>({
   toDriver: (value) => (value === null ? null : JSON.stringify(value)),
 });
 
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
 export function createIdColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
   return uuid().primaryKey().defaultRandom();
 }

@@ -37,11 +37,14 @@ export class OrderRoomsService {
       socket.on(action, (...values) => {
         const acknowledge = values.find(isAcknowledgement);
         queue = queue.then(async () => {
-          const ok = await this.changeRoom(socket, action, values[0]).catch((error: unknown) => {
+          try {
+            const ok = await this.changeRoom(socket, action, values[0]);
+            acknowledge?.({ ok });
+          } catch (error) {
             this.logger.warn({ err: error }, 'Joining an order room failed');
-            return false;
-          });
-          acknowledge?.({ ok });
+            // Unlike a refusal, a closed transport makes the client reconnect and join again.
+            socket.conn.close();
+          }
         });
       });
     }
@@ -53,7 +56,7 @@ export class OrderRoomsService {
     request: unknown,
   ): Promise<boolean> {
     const orderId = roomRequestSchema.safeParse(request).data?.orderId;
-    if (!orderId) return false;
+    if (!orderId || socket.disconnected) return false;
     if (action === 'join') {
       const userId = socket.data.credential.principal.id;
       await this.rateLimits.consumeRequest(userId);

@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { bigserial, customType, pgTable } from 'drizzle-orm/pg-core';
-import { timestamp } from '../database/columns.ts';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+import { bigserial, pgTable } from 'drizzle-orm/pg-core';
+import { bytea, timestamp } from '../database/columns.ts';
 
 /** The PostgreSQL adapter keeps messages that exceed NOTIFY's size limit here, for a minute. */
 export const socketIoAttachments = pgTable('socket_io_attachments', {

@@ -1,9 +1,7 @@
 import type { ImageSize } from '@wantaem/domain';
-import { customType, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { createIdColumn } from '../database/columns.ts';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytea, createIdColumn } from '../database/columns.ts';
 import { users } from '../users/users.tables.ts';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** Customers' private JPEGs: transfer slips and ticket photos. */
 export const photos = pgTable(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createCustomer, type Provider } from '../support/actors.ts';
+import { startInstance, startTcpProxy } from '../support/instances.ts';
 import { advanceOrder, startRide } from '../support/orders.ts';
 import { connectSocket, getReceivedEvents, waitForEvent } from '../support/sockets.ts';
 import { createPoint } from '../support/test-map.ts';
@@ -47,4 +48,12 @@ test('refuses an invalid room request and stays connected', async () => {
   for (const request of [null, 7, 'text', [], { orderId: '\0' }, { orderId: randomUUID() }]) {
     expect(await socket.emitWithAck('join', request)).toEqual({ ok: false });
   }
+});
+
+test('closes the transport when the database cannot confirm a join, so that the client retries', async () => {
+  const proxy = await startTcpProxy(server.databaseUrl);
+  const socket = await connectSocket(await startInstance(proxy.url), await createCustomer(server));
+  proxy.startOutage();
+  socket.emit('join', { orderId: randomUUID() });
+  expect(await waitForEvent(socket, 'disconnect')).toEqual({ reason: 'transport close' });
 });
