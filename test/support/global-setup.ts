@@ -1,18 +1,27 @@
 import { migrateDatabase } from '@wantaem/backend';
-import { runExpoExport } from '@wantaem/dev';
+import { loadDevMap, runExpoExport, seedDatabase } from '@wantaem/dev';
 import { fileURLToPath } from 'node:url';
 import type { TestProject } from 'vitest/node';
 import { createTemporaryDatabase } from '../../backend/test/support/databases.ts';
 
 const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
-/** With BUNDLER_URL set to a running `npm run dev`, the tests use its bundle and skip the export. */
+async function fillTemplateDatabase(databaseUrl: string) {
+  await migrateDatabase(databaseUrl);
+  const { mapData } = await loadDevMap();
+  await seedDatabase(databaseUrl, mapData);
+}
+
+/**
+ * Two variables shorten repeated runs. BUNDLER_URL, a running `npm run dev`, skips the export.
+ * SEEDED_DATABASE, the name of a seeded database without connections, skips the seed.
+ */
 export default async function prepareRun(project: TestProject) {
-  const template = await createTemporaryDatabase();
+  const template = await createTemporaryDatabase(process.env.SEEDED_DATABASE);
   const results = await Promise.allSettled([
     process.env.BUNDLER_URL ??
       runExpoExport('dev', ['--no-minify', '--output-dir', EXPORT_DIRECTORY]),
-    migrateDatabase(template.url),
+    fillTemplateDatabase(template.url),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) {

@@ -4,7 +4,7 @@ import { createKeyClient, createOperator } from '../../backend/test/support/acto
 import { createApiClient } from '../../backend/test/support/api-client.ts';
 import { createTemporaryDatabase } from '../../backend/test/support/databases.ts';
 import { createBrowserTest } from './browser-test.ts';
-import { mapData, serveApp } from './serve-app.ts';
+import { serveApp } from './serve-app.ts';
 
 export { expect } from 'vitest';
 export { createCustomer, createProvider } from '../../backend/test/support/actors.ts';
@@ -15,7 +15,7 @@ export * from './page-checks.ts';
 /** The real backend on a copy of the seeded database. No simulator runs: tests play its roles. */
 async function startJourneyServer() {
   const database = await createTemporaryDatabase(inject('templateDatabaseName'));
-  const { app, apiUrl: url, inbox, standInRouter } = await startBackend(database.url, { mapData });
+  const { app, apiUrl: url, inbox, standInRouter } = await startBackend(database.url);
   const gateway = await serveApp(url, standInRouter);
   return {
     app,

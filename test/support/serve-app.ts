@@ -2,7 +2,7 @@ import { attachGateway, DEV_PATHS, loadDevMap, openHttpServer } from '@wantaem/d
 import express, { Router } from 'express';
 import { inject } from 'vitest';
 
-export const { mapData, tileRouter } = await loadDevMap();
+const { tileRouter } = await loadDevMap();
 
 /** Serves the browser build of the app in front of the API at `apiUrl`. */
 export async function serveApp(apiUrl: string, standInRouter: Router) {

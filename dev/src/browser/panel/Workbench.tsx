@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
+import { SimulatorSection } from './SimulatorSection';
 import './workbench.css';
 
 /** The app in a phone frame, beside the dev panel. */
@@ -18,6 +19,7 @@ export function Workbench(): ReactElement {
           <p>The real app and backend, with stand-ins for the phone and the outside world.</p>
         </header>
         <InboxSection />
+        <SimulatorSection />
         <DeviceSection />
       </aside>
     </main>
