@@ -1,10 +1,4 @@
-import {
-  LIMITS,
-  type Address,
-  type AddressSnapshot,
-  type Coordinates,
-  type Place,
-} from '@wantaem/domain';
+import { LIMITS, type Address, type AddressSnapshot, type Place } from '@wantaem/domain';
 import { joinDetails } from '../joinText';
 
 export type AddressPurpose = 'pickup' | 'dropoff' | 'delivery';
@@ -15,8 +9,7 @@ export type SelectedAddress = AddressSnapshot & Partial<Pick<Address, 'id' | 'la
 const LOCALITY_SEPARATOR = ', ';
 
 /** Vanuatu has no street addresses, so the text is the nearest landmark and its neighbourhood. */
-export function createAddress(place: Place, { lat, lng }: Coordinates = place): AddressSnapshot {
-  const { name, locality } = place;
+export function createAddress({ name, locality, lat, lng }: Place): AddressSnapshot {
   const text = locality && !name.includes(locality) ? name + LOCALITY_SEPARATOR + locality : name;
   return { lat, lng, text: text.slice(0, LIMITS.addressLength) };
 }

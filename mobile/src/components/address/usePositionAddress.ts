@@ -1,9 +1,12 @@
-import type { AddressSnapshot, Coordinates } from '@wantaem/domain';
+import { calculateDistanceKm, type AddressSnapshot, type Coordinates } from '@wantaem/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestPlaceQuery } from '../../api/queries/geo';
 import { createAddress } from './selectedAddress';
 import { useDeviceLocation } from './useDeviceLocation';
+
+/** A position further than this from its landmark is named as that landmark's area. */
+const LANDMARK_RADIUS_KM = 0.08;
 
 /** Null while the landmark loads. If that fails, the position is still usable under a generic name. */
 export function usePositionAddress(position: Coordinates | null): AddressSnapshot | null {
@@ -11,8 +14,11 @@ export function usePositionAddress(position: Coordinates | null): AddressSnapsho
   const { data: place, isLoading } = useNearestPlaceQuery(position);
   return useMemo(() => {
     if (!position || isLoading) return null;
-    if (place) return createAddress(place, position);
-    return { lat: position.lat, lng: position.lng, text: t('addresses.pin.unnamed') };
+    const { lat, lng } = position;
+    if (!place) return { lat, lng, text: t('addresses.pin.unnamed') };
+    const isAtLandmark = calculateDistanceKm(position, place) <= LANDMARK_RADIUS_KM;
+    const name = isAtLandmark ? place.name : t('addresses.pin.area', { name: place.name });
+    return createAddress({ ...place, name, lat, lng });
   }, [position, place, isLoading, t]);
 }
 

@@ -1,3 +1,4 @@
+import type { Order } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useOrderPosition } from '../../api/realtime/hooks';
 import { useFormat } from '../../i18n';
@@ -6,16 +7,17 @@ import type { TextVariant } from '../../theme';
 import { Text } from '../Text';
 
 interface OrderEtaProps {
-  orderId: string;
+  order: Order;
   variant: TextVariant;
 }
 
 /** Subscribes to the order's pings itself, so that they do not re-render its parent. */
-export function OrderEta({ orderId, variant }: OrderEtaProps): ReactElement | null {
+export function OrderEta({ order, variant }: OrderEtaProps): ReactElement | null {
   const { formatDuration } = useFormat();
-  const { etaMinutes } = useOrderPosition(orderId);
+  const { etaMinutes, lastPing } = useOrderPosition(order.id);
   const isOffline = useIsOffline();
-  if (etaMinutes === null) return null;
+  // A shipment keeps its delivery date until a vehicle reports a position.
+  if (etaMinutes === null || (order.service === 'shop' && !lastPing)) return null;
   return (
     <Text variant={variant} color={isOffline ? 'textSecondary' : 'accent'}>
       {formatDuration(Math.max(1, etaMinutes))}

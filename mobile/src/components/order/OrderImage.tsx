@@ -4,7 +4,7 @@ import { radii } from '../../theme';
 import type { IllustrationName } from '../illustrations';
 import { RemoteImage } from '../RemoteImage';
 
-const SERVICE_ILLUSTRATIONS: Record<Service, IllustrationName> = {
+export const SERVICE_ILLUSTRATIONS: Record<Service, IllustrationName> = {
   taxi: 'taxi',
   food: 'food',
   parcel: 'parcel',

@@ -1,24 +1,29 @@
 import { STATUS_FLOWS, type Order } from '@wantaem/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStyles, radii } from '../../theme';
-import { Row } from '../layout';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../theme';
+
+const BAR_HEIGHT = 4;
+const GAP_PERCENT = 1.2;
 
 /** One segment for each status of the order's flow. The text beside it names the status. */
 export function OrderProgressBar({ order }: { order: Order }): ReactElement {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { statuses } = STATUS_FLOWS[order.service];
   const currentIndex = statuses.indexOf(order.status);
+  const stepPercent = (100 + GAP_PERCENT) / statuses.length;
   return (
-    <Row gap="xs" aria-hidden>
+    <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
       {statuses.map((status, index) => (
-        <View key={status} style={[styles.segment, index <= currentIndex && styles.reached]} />
+        <Rect
+          key={status}
+          x={`${index * stepPercent}%`}
+          width={`${stepPercent - GAP_PERCENT}%`}
+          height={BAR_HEIGHT}
+          rx={BAR_HEIGHT / 2}
+          fill={index <= currentIndex ? colors.accent : colors.border}
+        />
       ))}
-    </Row>
+    </Svg>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  segment: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
-  reached: { backgroundColor: colors.accent },
-}));

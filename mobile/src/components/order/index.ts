@@ -1,8 +1,7 @@
 export { calculateNetCost, calculatePaidAmount } from './orderAmounts';
 export { OrderDetails } from './OrderDetails';
 export { OrderEta } from './OrderEta';
-export { OrderImage } from './OrderImage';
-export { OrderLines } from './OrderLines';
+export { OrderImage, SERVICE_ILLUSTRATIONS } from './OrderImage';
 export { OrderProgressBar } from './OrderProgressBar';
 export { OrderRow } from './OrderRow';
 export { ProviderCard } from './ProviderCard';

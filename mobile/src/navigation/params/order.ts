@@ -11,6 +11,5 @@ export type OrderParamList = {
   TaxiBooking: { pickup?: SelectedAddress | null; dropoff?: SelectedAddress };
   /** Shows the outcome and the receipt once the order has ended. */
   OrderTracking: { orderId: string };
-  Receipt: { orderId: string };
   Orders: undefined;
 };

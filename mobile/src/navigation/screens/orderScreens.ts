@@ -13,6 +13,5 @@ export const orderScreens = {
   AddressPin: AddressPinScreen,
   TaxiBooking: TaxiBookingScreen,
   OrderTracking: OrderTrackingScreen,
-  Receipt: OrderTrackingScreen,
   Orders: OrdersScreen,
 };

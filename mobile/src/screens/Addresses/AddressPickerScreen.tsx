@@ -1,8 +1,10 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAddressesQuery } from '../../api/queries/addresses';
 import { Card, IconCircle, ListRow, Screen, SearchField } from '../../components';
 import {
+  AddressList,
   completeAddressSelection,
   LocationBanner,
   type SelectedAddress,
@@ -16,6 +18,8 @@ export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): Re
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
+  const searchTerm = searchText.trim().toLowerCase();
+  const { data: savedAddresses = [] } = useAddressesQuery();
   const selectAddress = (address: SelectedAddress) =>
     completeAddressSelection(address, () => navigation.pop());
   const openMap = () => navigation.navigate('AddressPin', route.params);
@@ -30,8 +34,16 @@ export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): Re
         />
       }
     >
-      {searchText.trim() ? (
-        <PlaceResults searchText={searchText} onSelect={selectAddress} onChooseOnMap={openMap} />
+      {searchTerm ? (
+        <>
+          <AddressList
+            addresses={savedAddresses.filter(({ label }) =>
+              label.toLowerCase().includes(searchTerm),
+            )}
+            onSelect={selectAddress}
+          />
+          <PlaceResults searchText={searchText} onSelect={selectAddress} onChooseOnMap={openMap} />
+        </>
       ) : (
         <>
           <LocationBanner />

@@ -24,7 +24,7 @@ function ActiveOrderCard({ order, style }: { order: Order; style?: StyleProp<Vie
       onPress={openOrder}
       style={[styles.card, style]}
     >
-      <Row>
+      <Row style={styles.summary}>
         <OrderImage order={order} size={44} />
         <Column gap="none" flex={1}>
           <Text variant="label" numberOfLines={2}>
@@ -34,7 +34,7 @@ function ActiveOrderCard({ order, style }: { order: Order; style?: StyleProp<Vie
             {details}
           </Text>
         </Column>
-        <OrderEta orderId={order.id} variant="label" />
+        <OrderEta order={order} variant="label" />
       </Row>
       <OrderProgressBar order={order} />
     </TouchableCard>
@@ -64,11 +64,11 @@ export function ActiveOrderStrip({ orders }: { orders: Order[] }): ReactElement 
 
 const styles = StyleSheet.create({
   card: {
-    justifyContent: 'space-between',
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  summary: { flexGrow: 1 },
   strip: { marginHorizontal: -spacing.lg },
   stripContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   // The next card shows at the edge of the narrowest screen.

@@ -1,6 +1,6 @@
 import { DrawerActions, useIsFocused } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrdersQuery } from '../../api/queries/orders';
 import { IconButton, OfflineBanner, Row } from '../../components';
@@ -19,6 +19,7 @@ import { createStopMarkers } from '../../components/map/stopMarkers';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useAppNavigation } from '../../navigation';
 import { usePlatform } from '../../platform';
+import { onOrderPlaced } from '../../stores/orderPlacedEvents';
 import { PendingTransferCards } from '../BankTransfer/PendingTransferCards';
 import { PromoBanner } from '../Promotions/PromoBanner';
 import { ActiveOrderStrip } from './ActiveOrderStrip';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
 
   // A null pickup follows the device. Each new selection object recentres the map.
   const [selection, setSelection] = useState<{ pickup: SelectedAddress | null }>({ pickup: null });
+  useEffect(() => onOrderPlaced(() => setSelection({ pickup: null })), []);
   const { position } = useDeviceLocation();
   const currentAddress = useCurrentAddress();
   const mapProps = useMemo(() => {

@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
+import { OrderAgainButton } from '../../components/catalog/OrderAgainButton';
 import { useAppNavigation, type AppNavigation } from '../../navigation';
 
 type NextStep = [labelKey: ParseKeys, onPress: () => void];
@@ -35,10 +36,10 @@ function getNextStep(order: Order, navigation: AppNavigation): NextStep | null {
   }
 }
 
-export function NextStepButton({ order }: { order: Order }): ReactElement | null {
+export function NextStepButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const nextStep = getNextStep(order, useAppNavigation());
-  if (!nextStep) return null;
+  if (!nextStep) return <OrderAgainButton order={order} />;
   const [labelKey, onPress] = nextStep;
   return (
     <Button

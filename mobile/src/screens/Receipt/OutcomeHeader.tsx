@@ -16,7 +16,7 @@ export function OutcomeHeader({ order }: { order: Order }): ReactElement {
     <>
       <Column gap="sm" style={styles.header}>
         <Circle size={84}>
-          <Illustration name={illustration} size={46} />
+          <Illustration name={illustration} size={52} />
         </Circle>
         <Text role="heading" aria-live="polite" variant="headline" align="center">
           {t(titleKey)}

@@ -6,6 +6,7 @@ import { Card, ListRow, Screen, SectionHeading, Text } from '../../components';
 import { PriceBreakdown } from '../../components/checkout';
 import { OrderDetails, ProviderCard } from '../../components/order';
 import { useAppNavigation } from '../../navigation';
+import { ReturnsSection } from '../Returns/ReturnsSection';
 import { NextStepButton } from './NextStepButton';
 import { OutcomeHeader } from './OutcomeHeader';
 import { RatingCard } from './RatingCard';
@@ -31,6 +32,7 @@ export function Receipt({ order, onRefresh }: ReceiptProps): ReactElement {
       <OutcomeHeader order={order} />
       {order.status === 'completed' && <RatingCard key={order.id} order={order} />}
       <SettlementCard order={order} />
+      <ReturnsSection order={order} />
       <SectionHeading title={t('orders.details')} />
       <OrderDetails order={order} />
       <PriceBreakdown price={order} />

@@ -1,6 +1,7 @@
 import type { Order } from '@wantaem/domain';
 import type { ParseKeys } from 'i18next';
 import type { IllustrationName } from '../../components';
+import { SERVICE_ILLUSTRATIONS } from '../../components/order';
 
 interface Outcome {
   illustration: IllustrationName;
@@ -12,7 +13,11 @@ interface Outcome {
 export function getOutcome({ status, service, cancelCause }: Order): Outcome {
   const party = service === 'taxi' || service === 'parcel' ? 'driver' : 'provider';
   if (status === 'completed') {
-    return { illustration: 'check', titleKey: `receipt.completed.${service}`, messageKey: null };
+    return {
+      illustration: SERVICE_ILLUSTRATIONS[service],
+      titleKey: `receipt.completed.${service}`,
+      messageKey: null,
+    };
   }
   if (status === 'expired' || status === 'rejected') {
     return {

@@ -27,10 +27,10 @@ function StopButton({ purpose, address, onSelect }: StopButtonProps) {
     <Touchable
       label={joinLabels(t(`addresses.stops.${purpose}`), formatAddress(address))}
       onPress={() => openAddressPicker({ purpose, address, onSelect })}
-      style={[styles.stop, isLast && styles.growing]}
+      style={[styles.stop, styles[purpose]]}
     >
       <StopMarker kind={purpose} />
-      <Text numberOfLines={1} style={[styles.name, isLast && styles.growing]}>
+      <Text numberOfLines={1} style={styles.name}>
         {getAddressName(address)}
       </Text>
       <Icon icon={isLast ? Pencil : ArrowRight} size={isLast ? 17 : 13} color="textSecondary" />
@@ -64,11 +64,11 @@ const styles = StyleSheet.create({
   row: { marginVertical: -spacing.sm },
   stop: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget + spacing.sm,
   },
-  name: { flexShrink: 1, fontSize: 14 },
-  growing: { flexGrow: 1 },
+  name: { flexGrow: 1, flexShrink: 1, fontSize: 14 },
+  pickup: { maxWidth: '50%' },
+  dropoff: { flex: 1 },
 });

@@ -2,11 +2,13 @@ import { hasFulfilmentStarted, type Order } from '@wantaem/domain';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useOrderRoom } from '../../api/realtime/hooks';
 import { BackButton, Column, IconButton, OfflineBanner, Row, Text } from '../../components';
 import { getAddressName } from '../../components/address';
 import { MapLayout } from '../../components/map/MapLayout';
 import { OrderEta, ProviderCard, useOrderText } from '../../components/order';
+import { useTheme } from '../../theme';
 import { OrderActions } from './OrderActions';
 import { OrderSummary } from './OrderSummary';
 import { PositionIndicator } from './PositionIndicator';
@@ -28,6 +30,7 @@ function useSubtitle(order: Order): string {
 /** Only the map, the ETA and the position indicator subscribe to pings. */
 export function LiveTracking({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { getHeadline } = useOrderText();
   const subtitle = useSubtitle(order);
   const [cameraRequest, setCameraRequest] = useState<CameraRequest>({ kind: 'fit' });
@@ -62,7 +65,8 @@ export function LiveTracking({ order }: { order: Order }): ReactElement {
             {subtitle}
           </Text>
         </Column>
-        <OrderEta orderId={order.id} variant="headline" />
+        {order.status === 'placed' && <ActivityIndicator aria-hidden color={colors.accent} />}
+        <OrderEta order={order} variant="headline" />
       </Row>
       <StatusSteps order={order} />
       <ProviderCard provider={order.courier ?? order.provider} />

@@ -69,7 +69,7 @@ export function StageTracking({ order, ...screenProps }: StageTrackingProps): Re
             </Text>
             <Text variant="caption">{getTitle(order)}</Text>
           </Column>
-          <OrderEta orderId={order.id} variant="label" />
+          <OrderEta order={order} variant="label" />
         </Row>
         {schedule ? <Banner icon={CalendarClock} message={schedule} /> : null}
         {transfer?.expiresAt ? (

@@ -14,7 +14,8 @@ export function StatusTimeline({ order }: { order: Order }): ReactElement {
   const { formatRecentTime } = useFormat();
   const { getStatusLabel } = useOrderText();
   const styles = useStyles();
-  const { statuses } = STATUS_FLOWS[order.service];
+  const { statuses: flow } = STATUS_FLOWS[order.service];
+  const statuses = order.bankTransfer ? ['awaiting_payment' as const, ...flow] : flow;
   const currentIndex = statuses.indexOf(order.status);
   return (
     <Card style={styles.card}>
