@@ -13,7 +13,7 @@ export function Avatar({
   const [initial = ''] = name;
   return (
     <Circle size={size} color="accentSurface">
-      <Text aria-hidden variant={size > sizes.roundButton ? 'title' : 'label'} color="accent">
+      <Text aria-hidden variant={size > sizes.serviceButton ? 'display' : 'label'} color="accent">
         {initial.toUpperCase()}
       </Text>
     </Circle>

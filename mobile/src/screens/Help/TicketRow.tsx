@@ -31,7 +31,7 @@ export function TicketRow({
     : (ticket.messages.at(-1) ?? ticket).text;
   return (
     <TouchableCard
-      label={joinLabels(issue, details, t(`help.statuses.${ticket.status}`))}
+      label={joinLabels(issue, details, summary, t(`help.statuses.${ticket.status}`))}
       onPress={onPress}
     >
       <Row>
