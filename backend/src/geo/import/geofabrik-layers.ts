@@ -1,4 +1,5 @@
 import { unzipSync, type Unzipped } from 'fflate';
+import type { Geometry } from 'geojson';
 import { parseDbf, parseShp } from 'shpjs';
 import * as z from 'zod';
 import type { LngLat } from '../map-data.ts';
@@ -33,7 +34,11 @@ function extractFiles(archive: Uint8Array, namePrefix: string): Unzipped {
 }
 
 /** Reads one layer, such as `roads` or `places_a`, of a Geofabrik `*-free.shp.zip`. */
-export function readGeofabrikLayer(archive: Uint8Array, layerName: string): LayerFeature[] {
+export function readGeofabrikLayer(
+  archive: Uint8Array,
+  layerName: string,
+  isIncluded: (geometry: Geometry) => boolean = () => true,
+): LayerFeature[] {
   const baseName = `gis_osm_${layerName}_free_1`;
   const files = extractFiles(archive, baseName);
   const [shapes, attributes, encoding] = ['shp', 'dbf', 'cpg'].map(
@@ -45,7 +50,7 @@ export function readGeofabrikLayer(archive: Uint8Array, layerName: string): Laye
 
   const records = parseDbf(attributes, encoding);
   return parseShp(shapes).flatMap((geometry, index) =>
-    geometry ? featureSchema.parse({ ...records[index], geometry }) : [],
+    geometry && isIncluded(geometry) ? featureSchema.parse({ ...records[index], geometry }) : [],
   );
 }
 

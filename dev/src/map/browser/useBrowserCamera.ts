@@ -25,7 +25,7 @@ export function useBrowserCamera(
     },
   );
 
-  const handleMove = useEffectEvent(({ originalEvent }: MapLibreEvent) => {
+  const handleMove = useEffectEvent(({ originalEvent }: { originalEvent?: unknown }) => {
     if (!originalEvent) return;
     isGestureActive.current = true;
     recordGesture();
@@ -39,7 +39,12 @@ export function useBrowserCamera(
   });
 
   useEffect(() => {
-    const subscriptions = [map?.on('move', handleMove), map?.on('moveend', handleMoveEnd)];
+    const subscriptions = [
+      map?.on('move', handleMove),
+      // The moves that a single notch of the wheel causes have no `originalEvent`.
+      map?.on('wheel', handleMove),
+      map?.on('moveend', handleMoveEnd),
+    ];
     return () => subscriptions.forEach((subscription) => subscription?.unsubscribe());
   }, [map]);
 }

@@ -1,4 +1,4 @@
-import { GeoJSONVT } from '@maplibre/geojson-vt';
+import GeoJSONVT from 'geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { Router } from 'express';
 import * as z from 'zod';
@@ -40,10 +40,6 @@ export function createTileRouter(layers: TileLayers, attribution?: string): Rout
   }));
 
   return Router()
-    .use((_request, response, next) => {
-      response.set('Access-Control-Allow-Origin', '*');
-      next();
-    })
     .get('/tiles.json', ({ protocol, host, baseUrl }, response) => {
       const tiles = [`${protocol}://${host}${baseUrl}/{z}/{x}/{y}.pbf`];
       response.json({ tilejson: '2.2.0', tiles, maxzoom: MAX_ZOOM, attribution });

@@ -36,7 +36,7 @@ const ROAD_LINES = [
   {
     id: 'tertiary',
     classes: ['tertiary', 'tertiary_link'],
-    color: 'minorRoad',
+    color: 'majorRoad',
     minzoom: 8,
     widths: [1, 4, 22],
   },

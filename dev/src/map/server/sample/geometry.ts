@@ -1,5 +1,6 @@
 import type { LngLat } from '@wantaem/backend';
 import { PORT_VILA } from '@wantaem/domain';
+import type { LineString, Polygon } from 'geojson';
 
 const METRES_PER_DEGREE = { lat: 111_195, lng: 105_908 };
 
@@ -14,6 +15,14 @@ export function toLngLat({ x, y }: Point): LngLat {
     Math.round((PORT_VILA.lng + x / METRES_PER_DEGREE.lng) * 1e6) / 1e6,
     Math.round((PORT_VILA.lat + y / METRES_PER_DEGREE.lat) * 1e6) / 1e6,
   ];
+}
+
+export function toLineString(path: readonly Point[]): LineString {
+  return { type: 'LineString', coordinates: path.map(toLngLat) };
+}
+
+export function toPolygon(ring: readonly Point[]): Polygon {
+  return { type: 'Polygon', coordinates: [ring.map(toLngLat)] };
 }
 
 /** Parses "x,y x,y ...", the syntax of SVG's `points`. */

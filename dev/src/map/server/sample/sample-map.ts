@@ -1,5 +1,4 @@
 import type { MapData, MapPlace } from '@wantaem/backend';
-import type { Feature, LineString } from 'geojson';
 import {
   createFeature,
   createLabelLayers,
@@ -8,7 +7,7 @@ import {
 } from '../tile-layers.ts';
 import { generateBuildings } from './buildings.ts';
 import { DISTRICTS, findDistrict } from './districts.ts';
-import { resamplePath, toLngLat, type Point } from './geometry.ts';
+import { resamplePath, toLineString, toLngLat, toPolygon, type Point } from './geometry.ts';
 import { LANDMARKS } from './landmarks.ts';
 import { MAIN_ROADS } from './main-roads.ts';
 import { PointGrid } from './point-grid.ts';
@@ -22,14 +21,6 @@ const TOWN_ISLANDS: Record<string, string> = {
   Luganville: 'Espiritu Santo',
   Lenakel: 'Tanna',
 };
-
-function toLineString(path: readonly Point[]): LineString {
-  return { type: 'LineString', coordinates: path.map(toLngLat) };
-}
-
-function createArea(ring: readonly Point[], properties?: Feature['properties']): Feature {
-  return createFeature({ type: 'Polygon', coordinates: [ring.map(toLngLat)] }, properties);
-}
 
 function createPlace(point: Point, details: Omit<MapPlace, 'sourceId' | 'lat' | 'lng'>): MapPlace {
   const [lng, lat] = toLngLat(point);
@@ -72,15 +63,15 @@ export function createSampleMap(): { mapData: MapData; layers: TileLayers } {
   return {
     mapData: { roads, places },
     layers: {
-      land: LAND.map((ring) => createArea(ring)),
+      land: LAND.map((ring) => createFeature(toPolygon(ring))),
       landuse: [
-        ...PARKS.map((ring) => createArea(ring, { class: 'park' })),
-        createArea(AIRFIELD, { class: 'airport' }),
+        ...PARKS.map((ring) => createFeature(toPolygon(ring), { class: 'park' })),
+        createFeature(toPolygon(AIRFIELD), { class: 'airport' }),
       ],
       water: [],
       waterway: RIVERS.map((path) => createFeature(toLineString(path))),
       aeroway: [createFeature(toLineString(RUNWAY), { type: 'runway' })],
-      building: generateBuildings(network, barriers).map((ring) => createArea(ring)),
+      building: generateBuildings(network, barriers).map((ring) => createFeature(toPolygon(ring))),
       road: network.streets.map(({ vertices, roadClass, name }) =>
         createRoadFeature(toLineString(vertices), roadClass, name),
       ),
