@@ -18,7 +18,7 @@ export function createPostgresTransport(
     keepAlive: true,
     keepAliveInitialDelayMillis: TIMEOUT_MS,
   });
-  const acquiredConnections = new WeakSet<pg.PoolClient>();
+  const acquiredConnections = new Set<pg.PoolClient>();
   pool
     .on('error', reportError)
     .on('acquire', (connection) => acquiredConnections.add(connection))
@@ -31,7 +31,12 @@ export function createPostgresTransport(
     });
   return {
     adapter: createAdapter(pool, { errorHandler: reportError }),
-    // Not awaited: the adapter never releases a connection that it acquires after being closed.
-    closeConnections: () => void pool.end(),
+    // An adapter that is closed while it connects keeps the connection, or retries forever.
+    closeConnections: () => {
+      pool.connect = () => new Promise<pg.PoolClient>(() => undefined);
+      const endConnection = (connection: pg.PoolClient): void => void connection.end();
+      acquiredConnections.forEach(endConnection);
+      void pool.on('acquire', endConnection).end();
+    },
   };
 }
