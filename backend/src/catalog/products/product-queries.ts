@@ -72,14 +72,23 @@ export const selectMatchingProducts = definePreparedQuery(
       rowLimit,
     }: Placeholders<ListParameters & { tsQuery: string }>,
   ) => {
-    // Without MATERIALIZED, the planner may scan in sequence order, which for a rare word reads every row.
+    const isMatch = sql`search_vector @@ ${tsQuery}::tsquery`;
+    const isInCategory = sql`coalesce(category_key = ${categoryKey}, true)`;
+    // A common word fills the page from the next rows in order; only a rare one needs the search
+    // index. The planner cannot tell which is which, and its wrong guess reads every product.
     const isOnPage = sql`${catalogItems.sequence} = ANY(ARRAY(
-    WITH matches AS MATERIALIZED (
-      SELECT sequence, category_key FROM ${catalogItems}
-      WHERE ${isListedProduct} AND search_vector @@ ${tsQuery}::tsquery)
-    SELECT sequence FROM matches
-    WHERE sequence < ${beforeSequence} AND coalesce(category_key = ${categoryKey}, true)
-    ORDER BY sequence DESC LIMIT ${rowLimit}))`;
+      WITH next_rows AS (
+        SELECT * FROM ${catalogItems} WHERE ${isListedProduct} AND sequence < ${beforeSequence}
+        ORDER BY sequence DESC LIMIT 1000),
+      scanned_matches AS (
+        SELECT sequence FROM next_rows WHERE ${isMatch} AND ${isInCategory}
+        ORDER BY sequence DESC LIMIT ${rowLimit}),
+      indexed_matches AS MATERIALIZED (
+        SELECT sequence, category_key FROM ${catalogItems}
+        WHERE ${isListedProduct} AND ${isMatch} AND (SELECT count(*) FROM scanned_matches) < ${rowLimit})
+      SELECT sequence FROM scanned_matches
+      UNION SELECT sequence FROM indexed_matches WHERE sequence < ${beforeSequence} AND ${isInCategory}
+      ORDER BY sequence DESC LIMIT ${rowLimit}))`;
     return buildProductQuery(orm, [isOnPage], rowLimit);
   },
 );

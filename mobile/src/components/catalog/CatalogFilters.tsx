@@ -4,7 +4,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ChipRow } from '../ChipRow';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
-import { useCategoryName } from './useCategoryName';
+import { sortCategories, useCategoryName } from './categories';
 
 interface CatalogFilter {
   text: string;
@@ -44,7 +44,7 @@ export function CatalogFilters({
         label={t('catalog.category')}
         options={[
           { value: undefined, label: t('common.all') },
-          ...categories.map((value) => ({ value, label: getCategoryName(value) })),
+          ...sortCategories(categories).map((value) => ({ value, label: getCategoryName(value) })),
         ]}
         value={filter.category}
         onChange={filter.setCategory}

@@ -11,4 +11,4 @@ export { ItemSheet } from './item/ItemSheet';
 export { OptionPicker } from './item/OptionPicker';
 export { StockBadge, useStockText } from './item/StockBadge';
 export { useItemForm } from './item/useItemForm';
-export { useCategoryName } from './useCategoryName';
+export { useCategoryName } from './categories';

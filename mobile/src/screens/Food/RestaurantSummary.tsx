@@ -56,10 +56,10 @@ export function RestaurantSummary({
           {subtitle}
         </Text>
       ) : null}
-      <Row gap="sm" style={styles.details}>
+      <Row gap="xs" style={styles.details}>
         <Rating value={rating} color="text" />
         <Text variant="caption" color="text" style={styles.fill}>
-          {detail}
+          {`· ${detail}`}
         </Text>
       </Row>
     </View>
