@@ -28,6 +28,8 @@ interface AttemptState {
   attempt: Attempt | null;
   /** Not persisted, so an attempt that is `idle` was interrupted by a restart. */
   phase: 'idle' | 'sending' | 'resolving';
+  /** An interrupted attempt that had no effect, until the customer has seen that. */
+  voidedKind: AttemptKind | null;
   /** Updates the state synchronously and resolves once it is persisted. */
   beginAttempt: (attempt: Attempt) => Promise<void>;
   endAttempt: () => void;
@@ -37,8 +39,9 @@ export const useAttemptStore = createCustomerStore<AttemptState>(
   (set) => ({
     attempt: null,
     phase: 'idle',
+    voidedKind: null,
     beginAttempt: async (attempt) => {
-      await set({ attempt, phase: 'sending' });
+      await set({ attempt, phase: 'sending', voidedKind: null });
     },
     endAttempt: () => {
       // If this write fails, the next start resolves the key again, which is harmless.

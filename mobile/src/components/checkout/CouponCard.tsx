@@ -34,7 +34,7 @@ export function CouponCard({
   return (
     <TouchableCard
       padding="none"
-      label={joinLabels(coupon.code, value, ...details, note)}
+      label={joinLabels(value, coupon.code, ...details, note)}
       outline={isApplied ? 'accent' : undefined}
       isDisabled={errorCode !== null}
       onPress={onPress}

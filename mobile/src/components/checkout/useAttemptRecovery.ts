@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { useApiServices } from '../../api/ApiContext';
 import { recoverAttempt } from '../../api/attempts';
-import { i18n } from '../../i18n';
 import { useAttemptStore } from '../../stores/attemptStore';
-import { showToast } from '../Toast';
 import { presentOutcome } from './presentOutcome';
 
 /** Reports the outcome of an attempt that a restart interrupted. */
@@ -15,7 +13,7 @@ export function useAttemptRecovery(): void {
     recoverAttempt(services, attempt).then(
       (outcome) => {
         if (outcome) presentOutcome(outcome);
-        else showToast(i18n.t(`checkout.attempt.${attempt.kind}.failed`), 'warning');
+        else useAttemptStore.setState({ voidedKind: attempt.kind });
       },
       // Only sign-out ends a recovery without an outcome.
       () => undefined,

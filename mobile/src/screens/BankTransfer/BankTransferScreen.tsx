@@ -9,6 +9,7 @@ import { RelatedOrder } from '../Wallet/RelatedOrder';
 import { TransferActions } from './TransferActions';
 import { TransferInstructions } from './TransferInstructions';
 import { TransferOutcome } from './TransferOutcome';
+import { getFinalStage } from './transferState';
 import { WithdrawTopUpButton } from './WithdrawTopUpButton';
 
 function TransferContent({ transfer }: { transfer: BankTransfer }) {

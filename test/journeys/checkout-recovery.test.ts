@@ -1,0 +1,76 @@
+import { expect, saveScreenshot, test } from '../support/journey.ts';
+import {
+  createPassenger,
+  expectHeading,
+  getConfirmButton,
+  openRideBooking,
+} from '../support/payment-steps.ts';
+
+const INITIAL_BALANCE = 5000;
+
+async function openFundedBooking(server, openApp) {
+  const customer = await createPassenger(server, INITIAL_BALANCE);
+  const page = await openApp({ customer });
+  const total = await openRideBooking(page);
+
+  async function expectSingleOrderOpened() {
+    await expectHeading(page, 'Finding a driver');
+    expect((await customer.get('/orders')).items).toMatchObject([{ total, paymentStatus: 'paid' }]);
+    expect(await customer.get('/wallet')).toMatchObject({ balance: INITIAL_BALANCE - total });
+  }
+  return { customer, page, expectSingleOrderOpened };
+}
+
+test('blocks a second order after a dropped response, then opens the first', async ({
+  server,
+  openApp,
+}) => {
+  const { page, expectSingleOrderOpened } = await openFundedBooking(server, openApp);
+  await page.route('**/resolve', (route) => route.abort());
+  await page.route('**/orders', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await getConfirmButton(page).dblclick();
+  await expect(page.getByText('Checking whether your order went through')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Confirm Standard' })).toBeDisabled();
+  await saveScreenshot(page, 'order outcome unknown');
+
+  await page.unroute('**/resolve');
+  await expect(page.getByText('Your order went through', { exact: true })).toBeVisible();
+  await expectSingleOrderOpened();
+});
+
+test('opens the order that was placed before a restart', async ({ server, openApp }) => {
+  const { customer, page, expectSingleOrderOpened } = await openFundedBooking(server, openApp);
+  await page.route('**/orders', (route) => route.fetch());
+  await getConfirmButton(page).click();
+  await expect.poll(async () => (await customer.get('/orders')).items).toHaveLength(1);
+
+  await page.reload();
+  await expectSingleOrderOpened();
+});
+
+test('voids a request that had not reached the server before a restart', async ({
+  server,
+  openApp,
+}) => {
+  const { page, expectSingleOrderOpened } = await openFundedBooking(server, openApp);
+  await page.route(/\/(orders|resolve)$/, (route) => route.abort());
+  const [delayedRequest] = await Promise.all([
+    page.waitForRequest('**/orders'),
+    getConfirmButton(page).click(),
+  ]);
+
+  await page.reload();
+  await expect(page.getByText('Checking whether your order went through')).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByText('Your last order did not go through')).toBeVisible();
+  await saveScreenshot(page, 'order voided');
+  const response = await page.request.fetch(delayedRequest);
+  expect(await response.json()).toMatchObject({ code: 'IDEMPOTENCY_KEY_VOIDED' });
+
+  await openRideBooking(page);
+  await getConfirmButton(page).click();
+  await expectSingleOrderOpened();
+});
