@@ -11,19 +11,19 @@ import type { ApiClient } from '../simulator/api-client.ts';
 import { LOCATIONS } from './data/locations.ts';
 
 export const SAVED_ADDRESSES = {
-  airport: { label: 'Airport', text: 'Bauerfield International Airport', ...LOCATIONS.airport },
-  work: {
-    label: 'Work',
-    text: 'Main Post Office, Port Vila',
-    notes: 'First floor',
-    ...LOCATIONS.postOffice,
-  },
   home: {
     label: 'Home',
     text: 'Nambatu',
     notes: 'Blue gate behind the church',
     ...LOCATIONS.nambatuEast,
   },
+  work: {
+    label: 'Work',
+    text: 'Main Post Office, Port Vila',
+    notes: 'First floor',
+    ...LOCATIONS.postOffice,
+  },
+  airport: { label: 'Airport', text: 'Bauerfield International Airport', ...LOCATIONS.airport },
 } satisfies Record<string, AddressInput>;
 
 const { home, work, airport } = SAVED_ADDRESSES;

@@ -1,12 +1,9 @@
 import {
-  keepPreviousData,
   queryOptions,
   skipToken,
   useQueries,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -14,35 +11,25 @@ import {
   type CatalogQuery,
   type Coordinates,
   type Menu,
-  type Page,
   type Product,
   type Restaurant,
   type RestaurantQuery,
 } from '@wantaem/domain';
 import { useCallback } from 'react';
-import { useIsOffline } from '../../stores/connectionStore';
 import type { ApiClient } from '../apiClient';
 import { useApi } from '../ApiContext';
-import { hasErrorCode } from '../apiError';
+import {
+  convertNotFoundToNull,
+  findListedItem,
+  useNameListQuery,
+  usePreviousResults,
+} from '../listQueries';
 import { POLL_INTERVAL_MS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
 function createNearParams(position: Coordinates | null): { near?: string } {
   return position ? { near: formatCoordinates(position) } : {};
-}
-
-/** Keeps results on screen while the next load. Offline, they would pass for the new filter's. */
-function usePreviousResults(): typeof keepPreviousData | undefined {
-  return useIsOffline() ? undefined : keepPreviousData;
-}
-
-function useNameListQuery(queryKey: readonly string[], path: string): UseQueryResult<string[]> {
-  const api = useApi();
-  return useQuery({
-    queryKey,
-    queryFn: async ({ signal }) => (await api.get<Page<string>>(path, { signal })).items,
-  });
 }
 
 export function useCuisinesQuery(): UseQueryResult<string[]> {
@@ -96,26 +83,11 @@ export function useProductsQuery(
   });
 }
 
-function findListedProduct(queryClient: QueryClient, productId: string): Product | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Product>>>({
-      queryKey: queryKeys.products.list({}),
-      type: 'active',
-    })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === productId);
-}
-
 function createProductOptions(api: ApiClient, productId: string) {
   return queryOptions({
     queryKey: queryKeys.products.detail(productId),
-    // Null replaces a cached product that was withdrawn, which an error would leave on screen.
     queryFn: ({ signal }) =>
-      api.get<Product>(`/products/${productId}`, { signal }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'NOT_FOUND')) return null;
-        throw error;
-      }),
+      api.get<Product>(`/products/${productId}`, { signal }).catch(convertNotFoundToNull),
   });
 }
 
@@ -123,8 +95,7 @@ export function useProductQuery(productId: string): UseQueryResult<Product | nul
   const queryClient = useQueryClient();
   return useQuery({
     ...createProductOptions(useApi(), productId),
-    // Any listed product opens at once, also offline.
-    initialData: () => findListedProduct(queryClient, productId),
+    initialData: () => findListedItem<Product>(queryClient, queryKeys.products.list({}), productId),
     initialDataUpdatedAt: 0,
   });
 }

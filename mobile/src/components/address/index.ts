@@ -3,6 +3,7 @@ export { DeliveryAddressChip } from './DeliveryAddressChip';
 export { DeliveryAddressRow } from './DeliveryAddressRow';
 export { LocationBanner } from './LocationBanner';
 export {
+  areStopsIdentical,
   createAddress,
   formatAddress,
   getAddressName,

@@ -1,4 +1,11 @@
-import { LIMITS, type Address, type AddressSnapshot, type Place } from '@wantaem/domain';
+import {
+  calculateDistanceKm,
+  LIMITS,
+  type Address,
+  type AddressSnapshot,
+  type Place,
+  type Coordinates,
+} from '@wantaem/domain';
 import { joinDetails } from '../joinText';
 
 export type AddressPurpose = 'pickup' | 'dropoff' | 'delivery';
@@ -21,4 +28,14 @@ export function getAddressName({ label, text }: SelectedAddress): string {
 
 export function formatAddress({ label, text }: SelectedAddress): string {
   return joinDetails(label, text);
+}
+
+const MIN_TRIP_DISTANCE_KM = 0.03;
+
+export function areStopsIdentical(
+  pickup: Coordinates | null,
+  dropoff: Coordinates | null,
+): boolean {
+  if (!pickup || !dropoff) return false;
+  return calculateDistanceKm(pickup, dropoff) < MIN_TRIP_DISTANCE_KM;
 }

@@ -1,6 +1,13 @@
+import type { Order, OrderInputOf, ServiceOffer } from '@wantaem/domain';
+
+/** An earlier order, whose values prefill the parcel form. */
+export type ParcelTemplate = Pick<Order, 'pickup' | 'dropoff' | 'parcel'>;
+
 export type BookingParamList = {
-  ParcelForm: undefined;
+  ParcelForm: { template: ParcelTemplate } | undefined;
+  ParcelCheckout: { input: OrderInputOf<'parcel'> };
   Services: undefined;
   ServiceDetail: { offerId: string };
-  SlotPicker: { offerId: string };
+  SlotPicker: { offer: ServiceOffer };
+  ServiceCheckout: { offer: ServiceOffer; slotStart: string; hours: number };
 };

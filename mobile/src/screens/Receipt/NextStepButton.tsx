@@ -20,7 +20,9 @@ function getNextStep(order: Order, navigation: AppNavigation): NextStep | null {
         () => navigation.replace('TaxiBooking', { pickup, dropoff }),
       ];
     case 'parcel':
-      return ['receipt.next.sendParcel', () => navigation.replace('ParcelForm')];
+      return status === 'completed'
+        ? ['receipt.next.sendParcel', () => navigation.replace('ParcelForm')]
+        : ['common.retry', () => navigation.replace('ParcelForm', { template: order })];
     case 'food':
       return wasUnavailable
         ? ['receipt.next.otherRestaurants', () => navigation.replace('Restaurants')]

@@ -1,16 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import {
-  calculateDistanceKm,
-  type AddressSnapshot,
-  type Quote,
-  type RideClass,
-} from '@wantaem/domain';
+import type { AddressSnapshot, Quote, RideClass } from '@wantaem/domain';
 import { useState } from 'react';
 import { useQuoteQuery } from '../../api/queries/checkout';
 import { useRouteQuery, type DecodedRoute } from '../../api/queries/geo';
+import { areStopsIdentical } from '../../components/address';
 import { useCheckout, type Checkout } from '../../components/checkout';
-
-const MIN_TRIP_DISTANCE_KM = 0.03;
 
 export interface RideBooking {
   hasIdenticalStops: boolean;
@@ -27,12 +21,10 @@ export function useRideBooking(
   dropoff: AddressSnapshot | null,
 ): RideBooking {
   const [rideClass, setRideClass] = useState<RideClass>('standard');
-  const hasBothStops = pickup !== null && dropoff !== null;
-  const hasIdenticalStops =
-    hasBothStops && calculateDistanceKm(pickup, dropoff) < MIN_TRIP_DISTANCE_KM;
+  const hasIdenticalStops = areStopsIdentical(pickup, dropoff);
   const routeQuery = useRouteQuery(pickup, hasIdenticalStops ? null : dropoff);
   const trip =
-    hasBothStops && !hasIdenticalStops && !routeQuery.isError
+    pickup && dropoff && !hasIdenticalStops && !routeQuery.isError
       ? ({ service: 'taxi', pickup, dropoff } as const)
       : null;
 

@@ -1,0 +1,53 @@
+import type { SlotDay } from '@wantaem/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SectionHeading, Text, TouchableCard } from '../../components';
+import { useFormat } from '../../i18n';
+import { radii, spacing } from '../../theme';
+
+interface DayPickerProps {
+  days: SlotDay[];
+  selectedDate: string;
+  onSelect: (date: string) => void;
+}
+
+export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatPattern } = useFormat();
+  const month = formatPattern(selectedDate, 'MMMM');
+  return (
+    <>
+      <SectionHeading title={month.charAt(0).toUpperCase() + month.slice(1)} />
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('services.day')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {days.map(({ date, isAvailable }) => (
+          <TouchableCard
+            key={date}
+            label={formatDay(date)}
+            isSelected={date === selectedDate}
+            isDisabled={!isAvailable}
+            onPress={() => onSelect(date)}
+            style={[styles.day, !isAvailable && styles.unavailable]}
+          >
+            <Text variant="caption">{formatPattern(date, 'ddd')}</Text>
+            <Text variant="title">{formatPattern(date, 'D')}</Text>
+          </TouchableCard>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  day: { minWidth: 62, alignItems: 'center', gap: 0, padding: 11, borderRadius: radii.control },
+  unavailable: { opacity: 0.4 },
+});

@@ -1,0 +1,70 @@
+import { addMilliseconds, calculateBookingDurationMs } from '@wantaem/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/apiError';
+import { useSlotsReset } from '../../api/queries/services';
+import { Card, joinDetails, ListRow, Screen, SERVICE_ICONS } from '../../components';
+import { DeliveryAddressRow, useDeliveryAddress } from '../../components/address';
+import {
+  PaymentSection,
+  PlaceOrderButton,
+  QuoteBreakdown,
+  useCheckout,
+} from '../../components/checkout';
+import { useFormat } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { CancellationBanner } from './CancellationBanner';
+
+export function ServiceCheckoutScreen({
+  route,
+  navigation,
+}: ScreenProps<'ServiceCheckout'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useFormat();
+  const { offer, slotStart, hours } = route.params;
+  const slotEnd = addMilliseconds(slotStart, calculateBookingDurationMs(offer, hours));
+  const dropoff = useDeliveryAddress();
+  const checkout = useCheckout(
+    dropoff && { service: 'service', offerId: offer.id, dropoff, slotStart, hours },
+  );
+  const quote = checkout.quote ?? checkout.previousQuote;
+
+  // The picker below still holds the day and the hours, and explains what happened.
+  const resetSlots = useSlotsReset();
+  const isSlotUnavailable = hasErrorCode(checkout.error, 'SLOT_UNAVAILABLE');
+  useEffect(() => {
+    if (!isSlotUnavailable) return;
+    resetSlots();
+    navigation.popTo('SlotPicker', { offer });
+  }, [isSlotUnavailable, resetSlots, navigation, offer]);
+
+  return (
+    <Screen
+      title={t('catalog.checkout')}
+      footer={<PlaceOrderButton checkout={checkout} label={t('common.confirm')} />}
+    >
+      <Card padding="rows">
+        <ListRow
+          icon={SERVICE_ICONS.service}
+          iconColor="accent"
+          title={offer.name}
+          subtitle={offer.professional.name}
+        />
+        <ListRow
+          icon={CalendarCheck}
+          iconColor="accent"
+          title={formatDay(slotStart)}
+          subtitle={joinDetails(
+            `${formatTime(slotStart)}–${formatTime(slotEnd)}`,
+            t('services.timeZone'),
+          )}
+        />
+      </Card>
+      <DeliveryAddressRow />
+      {quote && <CancellationBanner slotStart={slotStart} total={quote.total} />}
+      <PaymentSection checkout={checkout} />
+      <QuoteBreakdown checkout={checkout} />
+    </Screen>
+  );
+}
