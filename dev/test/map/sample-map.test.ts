@@ -1,5 +1,6 @@
+import polylineCodec from '@googlemaps/polyline-codec';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { PORT_VILA } from '@wantaem/domain';
+import { calculateDistanceKm, PORT_VILA } from '@wantaem/domain';
 import type { Polygon } from 'geojson';
 import { describe, expect, it } from 'vitest';
 import { buildRoutableSegments } from '../../../backend/src/geo/import/road-segments.ts';
@@ -32,6 +33,14 @@ describe('sample map', () => {
       return isOnMainland !== (router.measureRoute(PORT_VILA, place) !== null);
     });
     expect(mismatches).toEqual([]);
+  });
+
+  it('has a road up to the market and to the airport terminal', () => {
+    const path = polylineCodec
+      .decode(router.findRoute(PORT_VILA, AIRPORT)?.polyline ?? '')
+      .map(([lat, lng]) => ({ lat, lng }));
+    expect(calculateDistanceKm(path[0], PORT_VILA)).toBeLessThan(0.015);
+    expect(calculateDistanceKm(path[path.length - 1], AIRPORT)).toBeLessThan(0.015);
   });
 
   it('has every place on land', () => {

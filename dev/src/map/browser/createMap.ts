@@ -72,6 +72,8 @@ export function createMap(
       // Each frame of a fade is costly where WebGL runs in software.
       fadeDuration: 0,
     });
+    // Without a filter, Chromium's software compositor blanks the mirror image of a sheet's footer.
+    map.getCanvas().style.filter = 'blur(0)';
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     // Tiles fail whenever the browser is offline. The default, console.error, opens Expo's overlay.

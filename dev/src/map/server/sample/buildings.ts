@@ -61,7 +61,7 @@ export function generateBuildings(network: StreetNetwork, barriers: PointGrid<Po
     const variation = 0.3 * Math.sin(vertex.x / 90) * Math.sin(vertex.y / 130);
     const density =
       0.8 + variation - 0.4 * measureRelativeDistance(findDistrict(vertex), vertex) ** 2;
-    if (density <= 0) continue;
+    if (density <= 0 || barriers.hasWithin(vertex, MAX_RADIUS)) continue;
     addBuildings(vertex, vertex.angle + Math.PI / 2, density);
     addBuildings(vertex, vertex.angle - Math.PI / 2, density);
   }

@@ -68,7 +68,7 @@ export const MAIN_ROADS: [name: string, roadClass: RoadClass, controlPoints: str
     '2100,605 2140,250 2050,-200 1850,-850 1400,-1550 950,-2400 650,-3400 600,-4200',
   ],
   ['Rue Cornwall', 'tertiary', '600,210 800,-20 930,-380 790,-760 530,-1150 400,-1400 170,-1380'],
-  ['', 'service', '50,-5 0,0'],
+  ['', 'service', '50,-5 -20,0'],
   ['Hideaway Road', 'tertiary', '-3950,6150 -4200,5780 -4600,5600 -5100,5600'],
   [
     '',

@@ -73,7 +73,7 @@ export function growSideStreets(network: StreetNetwork, barriers: PointGrid<Poin
       let distanceToBranch = random(40, 90);
       for (const vertex of vertices) {
         distanceToBranch -= STEP_LENGTH;
-        if (distanceToBranch > 0) continue;
+        if (distanceToBranch > 0 || barriers.hasWithin(vertex, BARRIER_CLEARANCE)) continue;
         const streetCount = network.streets.length;
         traceStreet(vertex, vertex.angle + side);
         const hasBranched = network.streets.length > streetCount;
