@@ -1,12 +1,22 @@
-import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding } from '../../platform';
 import { createStyles, spacing } from '../../theme';
 import { Column, Row } from '../layout';
 import { BottomPanel } from '../sheet/BottomPanel';
 
-interface MapLayoutProps extends Omit<ComponentProps<typeof BottomPanel>, 'onHeightChange'> {
+/** The panel scrolls rather than leave less of the map, unless it would become unusable itself. */
+const MIN_MAP_HEIGHT = 104;
+const MIN_PANEL_HEIGHT = 220;
+
+function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  // A screen that is covered by another one can report a height of 0.
+  return [height, ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height) || height)];
+}
+
+interface MapLayoutProps {
   renderMap: (padding: MapPadding) => ReactNode;
   /** The controls of the top row. */
   header: ReactNode;
@@ -16,6 +26,8 @@ interface MapLayoutProps extends Omit<ComponentProps<typeof BottomPanel>, 'onHei
   dropdown?: ReactNode;
   /** Floats above the panel's right corner. */
   floatingButton?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
 }
 
 /** A full-screen map between floating controls and a bottom panel that holds `children`. */
@@ -29,7 +41,8 @@ export function MapLayout({
 }: MapLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [top, setTop] = useState(0);
+  const [height, measureScreen] = useMeasuredHeight();
+  const [top, measureTop] = useMeasuredHeight();
   const [bottom, setBottom] = useState(0);
   const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
   return (
@@ -38,21 +51,28 @@ export function MapLayout({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <View style={styles.screen}>
+      <View onLayout={measureScreen} style={styles.screen}>
         {renderMap(padding)}
         <Column
           gap="sm"
-          // A screen that is covered by another one can report a height of 0.
-          onLayout={({ nativeEvent: { layout } }) => setTop(Math.round(layout.height) || top)}
+          onLayout={measureTop}
           style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
         >
           <Row style={styles.header}>{header}</Row>
           {overlay}
         </Column>
-        <View style={[styles.floatingButton, { bottom: bottom + spacing.xxl }]}>
-          {floatingButton}
-        </View>
-        <BottomPanel onHeightChange={setBottom} {...panelProps} />
+        {height - top - bottom >= MIN_MAP_HEIGHT && (
+          <View style={[styles.floatingButton, { bottom: bottom + spacing.xxl }]}>
+            {floatingButton}
+          </View>
+        )}
+        <BottomPanel
+          maxHeight={
+            height > 0 ? Math.max(MIN_PANEL_HEIGHT, height - top - MIN_MAP_HEIGHT) : undefined
+          }
+          onHeightChange={setBottom}
+          {...panelProps}
+        />
         {dropdown ? <View style={[styles.dropdown, { top }]}>{dropdown}</View> : null}
       </View>
     </KeyboardAvoidingView>

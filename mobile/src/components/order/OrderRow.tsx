@@ -42,7 +42,7 @@ export function OrderRow({ order, onPress, isSelected }: OrderRowProps): ReactEl
   const amount = formatVatu(order.status === 'completed' ? order.total : calculateNetCost(order));
   return (
     <TouchableCard
-      label={joinLabels(getTitle(order), details, amount, getStatusLabel(order))}
+      label={joinLabels(getTitle(order), amount, details, getStatusLabel(order))}
       isSelected={isSelected}
       onPress={onPress ?? (() => navigation.navigate('OrderTracking', { orderId: order.id }))}
     >

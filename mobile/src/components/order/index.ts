@@ -5,4 +5,5 @@ export { OrderImage, SERVICE_ILLUSTRATIONS } from './OrderImage';
 export { OrderProgressBar } from './OrderProgressBar';
 export { OrderRow } from './OrderRow';
 export { ProviderCard } from './ProviderCard';
+export { useEtaText } from './useEtaText';
 export { useOrderText } from './useOrderText';

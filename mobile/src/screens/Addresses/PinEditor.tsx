@@ -75,7 +75,7 @@ export function PinEditor({
       overlay={
         <>
           <OfflineBanner />
-          <LocationBanner />
+          {!isSearching && <LocationBanner />}
         </>
       }
       dropdown={

@@ -3,13 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Column, joinDetails, joinLabels, Row, Text, TouchableCard } from '../../components';
-import { OrderEta, OrderImage, OrderProgressBar, useOrderText } from '../../components/order';
+import {
+  OrderEta,
+  OrderImage,
+  OrderProgressBar,
+  useEtaText,
+  useOrderText,
+} from '../../components/order';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
 
 function ActiveOrderCard({ order, style }: { order: Order; style?: StyleProp<ViewStyle> }) {
   const navigation = useAppNavigation();
   const { getHeadline, getSchedule, getTitle } = useOrderText();
+  const etaText = useEtaText(order);
   const details = joinDetails(getSchedule(order), getTitle(order));
 
   function openOrder() {
@@ -20,7 +27,7 @@ function ActiveOrderCard({ order, style }: { order: Order; style?: StyleProp<Vie
 
   return (
     <TouchableCard
-      label={joinLabels(getHeadline(order), details)}
+      label={joinLabels(getHeadline(order), details, etaText)}
       onPress={openOrder}
       style={[styles.card, style]}
     >

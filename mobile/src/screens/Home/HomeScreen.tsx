@@ -52,7 +52,6 @@ export function HomeScreen(): ReactElement {
 
   return (
     <MapLayout
-      maxHeight="50%"
       renderMap={(padding) => (
         <MapView {...mapProps} padding={padding} accessibilityLabel={t('home.map')} />
       )}

@@ -19,6 +19,7 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
   );
   return (
     <View style={{ marginTop: -spacing.xs }}>
+      <PaymentRow order={order} onShowDetails={openDetails} />
       {lines.length > 0 && (
         <ListRow
           icon={SERVICE_ICONS[order.service]}
@@ -28,7 +29,6 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
           onPress={openDetails}
         />
       )}
-      <PaymentRow order={order} onShowDetails={openDetails} />
       <Sheet
         isOpen={isOpen}
         title={t('orders.details')}
