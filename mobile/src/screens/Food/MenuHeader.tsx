@@ -1,11 +1,10 @@
 import type { Restaurant } from '@wantaem/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, OfflineBanner, RemoteImage, Text } from '../../components';
 import { ClosedBanner } from '../../components/catalog';
 import { spacing } from '../../theme';
-import { SECTION_BAR_HEIGHT } from './MenuTopBar';
 import { RestaurantSummary, useDeliveryText } from './RestaurantSummary';
 
 const COVER_HEIGHT = 176;
@@ -13,11 +12,9 @@ const COVER_HEIGHT = 176;
 interface MenuHeaderProps {
   restaurant: Restaurant;
   savedAt: number;
-  /** The section chips. */
-  children: ReactNode;
 }
 
-export function MenuHeader({ restaurant, savedAt, children }: MenuHeaderProps): ReactElement {
+export function MenuHeader({ restaurant, savedAt }: MenuHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const deliveryText = useDeliveryText(restaurant);
   return (
@@ -36,12 +33,10 @@ export function MenuHeader({ restaurant, savedAt, children }: MenuHeaderProps): 
         {!restaurant.isOpen && <ClosedBanner nextOpenAt={restaurant.nextOpenAt} />}
         <OfflineBanner savedAt={savedAt} />
       </Column>
-      <View style={styles.sections}>{children}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   details: { padding: spacing.lg, paddingBottom: spacing.xs },
-  sections: { height: SECTION_BAR_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

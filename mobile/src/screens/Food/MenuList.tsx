@@ -34,7 +34,6 @@ export function MenuList({
   const { t } = useTranslation();
   const getCategoryName = useCategoryName();
   const refreshControl = useRefreshControl(onRefresh);
-  const topBarHeight = useMenuTopBarHeight();
   const textScale = Math.max(1, useWindowDimensions().fontScale);
   const listRef = useRef<FlatList<MenuRow>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -45,6 +44,8 @@ export function MenuList({
   const sections = rows.flatMap((row, index) =>
     row.sectionStart === index ? { value: index, label: getSectionName(row) } : [],
   );
+  const hasSectionBar = sections.length > 1;
+  const topBarHeight = useMenuTopBarHeight(hasSectionBar);
   function getRowOffset(index: number) {
     const headingCount = sections.filter((section) => section.value < index).length;
     return headerHeight + (index * DISH_HEIGHT + headingCount * HEADING_HEIGHT) * textScale;
@@ -66,7 +67,7 @@ export function MenuList({
   return (
     <>
       <MenuTopBar title={menu.restaurant.name} isCollapsed={isCollapsed}>
-        {sectionChips}
+        {hasSectionBar && <SectionBar>{sectionChips}</SectionBar>}
       </MenuTopBar>
       <FlatList
         ref={listRef}
@@ -85,9 +86,8 @@ export function MenuList({
         contentContainerStyle={{ paddingBottom: bottomPadding }}
         ListHeaderComponent={
           <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
-            <MenuHeader restaurant={menu.restaurant} savedAt={savedAt}>
-              {!isCollapsed && sectionChips}
-            </MenuHeader>
+            <MenuHeader restaurant={menu.restaurant} savedAt={savedAt} />
+            {hasSectionBar && <SectionBar>{!isCollapsed && sectionChips}</SectionBar>}
           </View>
         }
         ListEmptyComponent={<EmptyState illustration="food" title={t('food.emptyMenu')} />}

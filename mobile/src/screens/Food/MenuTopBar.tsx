@@ -4,10 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, Row, Text } from '../../components';
 import { createStyles, sizes, spacing } from '../../theme';
 
-export const SECTION_BAR_HEIGHT = 58;
+const SECTION_BAR_HEIGHT = 52;
 
-export function useMenuTopBarHeight(): number {
-  return useSafeAreaInsets().top + spacing.sm + sizes.roundButton + SECTION_BAR_HEIGHT;
+export function useMenuTopBarHeight(hasSectionBar: boolean): number {
+  const titleBarHeight = useSafeAreaInsets().top + spacing.sm + sizes.roundButton + spacing.sm;
+  return titleBarHeight + (hasSectionBar ? SECTION_BAR_HEIGHT : 0);
+}
+
+/** Keeps its height when empty, so that the list does not shift as the chips move to the top bar. */
+export function SectionBar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().sections}>{children}</View>;
 }
 
 interface MenuTopBarProps {
@@ -33,7 +39,7 @@ export function MenuTopBar({ title, isCollapsed, children }: MenuTopBarProps): R
           </Text>
         )}
       </Row>
-      {isCollapsed && <View style={styles.sections}>{children}</View>}
+      {isCollapsed && children}
     </View>
   );
 }
@@ -45,7 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
     left: 0,
     right: 0,
     zIndex: 1,
-    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   collapsed: { backgroundColor: colors.background, pointerEvents: 'auto' },
@@ -58,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
     opacity: 0.45,
   },
-  titleRow: { pointerEvents: 'box-none' },
+  titleRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
   title: { flex: 1 },
-  sections: { height: SECTION_BAR_HEIGHT, justifyContent: 'center' },
+  sections: { paddingHorizontal: spacing.lg, height: SECTION_BAR_HEIGHT, justifyContent: 'center' },
 }));

@@ -43,7 +43,7 @@ export function RestaurantSummary({
   return (
     <View style={[styles.summary, style]}>
       <Row>
-        <Text role="heading" variant={titleVariant} numberOfLines={2} style={styles.fill}>
+        <Text role="heading" variant={titleVariant} style={styles.fill}>
           {name}
         </Text>
         <Badge

@@ -27,6 +27,7 @@ import {
 import { useFormat } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useCartProviders } from '../../stores/cartStore';
+import { useIsOffline } from '../../stores/connectionStore';
 import { radii } from '../../theme';
 import { MerchantCard } from './MerchantCard';
 
@@ -74,6 +75,7 @@ function ProductDetails({ product, ...screenProps }: ProductDetailsProps) {
     { item: product, provider: { service: 'shop', id: merchant.id, name: merchant.name } },
     scrollRef,
   );
+  const isOffline = useIsOffline();
   const isStockLow = useStockText(stock) !== null;
   const hasCart = useCartProviders('shop').length > 0;
 
@@ -100,7 +102,8 @@ function ProductDetails({ product, ...screenProps }: ProductDetailsProps) {
     >
       <RemoteImage
         imageUrl={product.imageUrl}
-        size="large"
+        // The grid has already cached the medium file.
+        size={isOffline ? 'medium' : 'large'}
         fallback="shopping"
         style={styles.image}
       />
@@ -125,6 +128,6 @@ function ProductDetails({ product, ...screenProps }: ProductDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 1.28, borderRadius: radii.card },
+  image: { aspectRatio: 1.1, borderRadius: radii.card },
   priceRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,10 +1,14 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogRefresh } from '../../../api/queries/catalog';
 import { useFormat } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
 import { selectProviderLines, useCartStore, type CartProvider } from '../../../stores/cartStore';
+import { spacing } from '../../../theme';
 import { DeliveryAddressRow } from '../../address';
 import { Banner } from '../../Banner';
+import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { PaymentSection, PlaceOrderButton, QuoteBreakdown } from '../../checkout';
 import { Screen } from '../../Screen';
@@ -16,6 +20,7 @@ import { CartLines } from './CartLines';
 /** The checkout screen for one restaurant's or merchant's lines. */
 export function CartCheckout({ provider }: { provider: CartProvider }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const refreshItems = useCatalogRefresh();
   const refreshCatalog = useCallback(() => {
     const lines = selectProviderLines(useCartStore.getState(), provider.id);
@@ -31,6 +36,16 @@ export function CartCheckout({ provider }: { provider: CartProvider }): ReactEle
         <ProviderHeading name={provider.name} />
         <Card>
           <CartLines providerId={provider.id} />
+          {provider.service === 'food' && (
+            <Button
+              isCompact
+              variant="plain"
+              icon={Plus}
+              label={t('food.addMore')}
+              onPress={() => navigation.popTo('Menu', { restaurantId: provider.id })}
+              style={{ marginBottom: -spacing.sm }}
+            />
+          )}
         </Card>
         <CheckoutTotals />
       </Screen>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../i18n';
 import { updateCartLine } from '../../../stores/cartStore';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -10,6 +10,9 @@ import { QuantityStepper } from '../../QuantityStepper';
 import { Text } from '../../Text';
 import { AddToCartButton } from '../cart/AddToCartButton';
 import type { ItemForm } from './useItemForm';
+
+/** With less room for its label and amount, the button moves below the stepper. */
+const MIN_BUTTON_WIDTH = 200;
 
 interface ItemFooterProps {
   form: ItemForm;
@@ -28,12 +31,13 @@ function findDisabledReason(form: ItemForm, isClosed: boolean, isOffline: boolea
 export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatVatu } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { editedLine } = form;
   const disabledReason = findDisabledReason(form, isClosed, useIsOffline());
   const buttonProps = {
     trailingText: formatVatu(form.amount),
     isDisabled: disabledReason !== null,
-    style: styles.button,
+    style: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale },
   };
 
   function createLines() {
@@ -55,7 +59,7 @@ export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterPr
           {t(`catalog.disabled.${disabledReason}`)}
         </Text>
       )}
-      <Row gap="sm">
+      <Row gap="sm" style={styles.row}>
         <QuantityStepper
           isLarge
           label={t('catalog.quantity')}
@@ -83,4 +87,4 @@ export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterPr
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexWrap: 'wrap', justifyContent: 'center' } });
