@@ -18,7 +18,7 @@ test('requests deletion once no order is active, then withdraws the request', as
     await server.anonymous.post('/auth/register', credentials),
   );
   await customer.patch('/me', { name: 'Mere Kalo' });
-  await creditWallet(server, customer, 1500);
+  await creditWallet(server.operator, customer, 1500);
   const order = await placeOrder(customer);
   const listPendingDeletions = async () =>
     (await server.operator.get('/operator/users?isDeletionPending=true')).items;

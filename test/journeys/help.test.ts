@@ -72,7 +72,7 @@ test('creates one ticket after lost responses, and opens it from a push notifica
   const page = await openApp({ customer, areNotificationsEnabled: true });
   await clickButton(page, 'Notifications, unread');
   await page
-    .getByRole('button', { name: /\d, unread$/ })
+    .getByRole('button', { name: /\d\d:\d\d, .*, unread$/ })
     .first()
     .click();
   await clickButton(page, 'Help');

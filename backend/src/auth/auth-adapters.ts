@@ -10,7 +10,6 @@ export abstract class Mailer {
 
 export interface SocialIdentity {
   subject: string;
-  name: string | null;
   email: string | null;
 }
 

@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../theme';
 import { Chip } from './Chip';
+
+/** Keeps part of the previous chip visible beside the selected one. */
+const SCROLL_MARGIN = 80;
 
 export interface SingleChoiceProps<Value> {
   /** The accessibility label of the group. */
@@ -18,8 +22,18 @@ export function ChipRow<Value extends string | number | null | undefined>({
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef(new Map<Value, number>());
+  const animated = !useReducedMotion();
+
+  useEffect(() => {
+    const x = Math.max(0, (offsetsRef.current.get(value) ?? 0) - SCROLL_MARGIN);
+    scrollRef.current?.scrollTo({ x, animated });
+  }, [value, animated]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -33,6 +47,7 @@ export function ChipRow<Value extends string | number | null | undefined>({
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
+          onLayout={(event) => offsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
           onPress={() => onChange(option.value)}
         />
       ))}

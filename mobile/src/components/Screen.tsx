@@ -65,6 +65,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

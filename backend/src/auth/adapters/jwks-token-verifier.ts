@@ -15,7 +15,6 @@ const CLOCK_TOLERANCE_SECONDS = 30;
 const claimsSchema = z.object({
   sub: z.string().min(1).max(255),
   nonce: z.string().optional(),
-  name: z.string().nullable().catch(null),
   email: z.string().nullable().catch(null),
   email_verified: z.boolean().catch(true),
 });
@@ -69,7 +68,7 @@ export function createJwksTokenVerifier(
       const claims = claimsSchema.safeParse(payload).data;
       if (!claims || claims.nonce !== nonce) throw new ApiError('INVALID_SOCIAL_TOKEN');
       const email = claims.email_verified ? claims.email : null;
-      return { subject: claims.sub, name: claims.name, email };
+      return { subject: claims.sub, email };
     },
   };
 }

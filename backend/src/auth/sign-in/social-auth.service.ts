@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { emailSchema, nameSchema, type AuthResult, type SocialSignInInput } from '@wantaem/domain';
+import { emailSchema, type AuthResult, type SocialSignInInput } from '@wantaem/domain';
 import { Database } from '../../database/database.ts';
 import { IdentitiesService } from '../../users/identities.service.ts';
 import { SocialTokenVerifier } from '../auth-adapters.ts';
@@ -15,10 +15,9 @@ export class SocialAuthService {
   ) {}
 
   async signIn(input: SocialSignInInput): Promise<AuthResult> {
-    const { subject, name, email } = await this.verifier.verifyToken(input);
-    // A name or email that the profile would refuse is omitted; it does not prevent the sign-in.
+    const { subject, email } = await this.verifier.verifyToken(input);
+    // The name stays empty, which sends a new user to Profile setup. An invalid email is omitted.
     const profile = {
-      name: nameSchema.safeParse(name).data,
       email: emailSchema.safeParse(email).data,
       language: input.language,
     };

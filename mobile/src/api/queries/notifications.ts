@@ -21,10 +21,15 @@ export function useNotificationsQuery(): PagedQueryResult<Notification> {
 }
 
 /** Notifications are marked as read all at once, so the newest one decides. */
-export function useHasUnreadNotificationsQuery(): UseQueryResult<boolean> {
+export function useHasUnreadNotificationsQuery({
+  isEnabled,
+}: {
+  isEnabled: boolean;
+}): UseQueryResult<boolean> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.notifications.hasUnread,
+    enabled: isEnabled,
     queryFn: async ({ signal }) => {
       const { items } = await api.get<Page<Notification>>('/notifications', {
         params: { limit: 1 },

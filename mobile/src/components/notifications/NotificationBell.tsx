@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { data: hasUnread } = useHasUnreadNotificationsQuery();
+  const { data: hasUnread } = useHasUnreadNotificationsQuery({ isEnabled: useIsFocused() });
   return (
     <View>
       <IconButton

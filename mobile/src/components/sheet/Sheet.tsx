@@ -7,7 +7,7 @@ import { createStore } from 'zustand';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { createStyles, radii, spacing } from '../../theme';
 import { SheetBackdrop } from './SheetBackdrop';
-import { SheetContent, type SheetContentProps } from './SheetContent';
+import { SheetContent, type SheetContentProps, type SheetContentState } from './SheetContent';
 import { useOpenSheetCount } from './sheetContext';
 import { SheetHandle } from './SheetHandle';
 
@@ -35,7 +35,7 @@ function PresentedSheet({ isFullHeight, ...contentProps }: Omit<SheetProps, 'isO
 
   // The portal forwards children one render late, which moves the caret of a controlled input and
   // interrupts Chinese composition. A store delivers the props synchronously.
-  const [propsStore] = useState(() => createStore<SheetContentProps>(() => contentProps));
+  const [propsStore] = useState(() => createStore<SheetContentState>(() => contentProps));
   useLayoutEffect(() => propsStore.setState(contentProps, true));
 
   useLayoutEffect(() => {
@@ -44,6 +44,7 @@ function PresentedSheet({ isFullHeight, ...contentProps }: Omit<SheetProps, 'isO
     modal?.present();
     useOpenSheetCount.setState((count) => count + 1);
     return () => {
+      propsStore.setState({ isClosing: true });
       modal?.dismiss();
       useOpenSheetCount.setState((count) => count - 1);
     };

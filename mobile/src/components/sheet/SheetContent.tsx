@@ -21,12 +21,18 @@ export interface SheetContentProps {
   children?: ReactNode;
 }
 
+export interface SheetContentState extends SheetContentProps {
+  /** The content outlives its owner during the exit animation, and must not repeat an action. */
+  isClosing?: boolean;
+}
+
 export function SheetContent({
   propsStore,
 }: {
-  propsStore: StoreApi<SheetContentProps>;
+  propsStore: StoreApi<SheetContentState>;
 }): ReactElement {
-  const { title, isTitleHidden, onClose, footer, scrollRef, children } = useStore(propsStore);
+  const { title, isTitleHidden, onClose, footer, scrollRef, children, isClosing } =
+    useStore(propsStore);
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -39,7 +45,7 @@ export function SheetContent({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={styles.dialog}
+          style={[styles.dialog, isClosing && styles.closing]}
         >
           <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <Column
@@ -74,6 +80,7 @@ export function SheetContent({
 
 const useStyles = createStyles(({ colors }) => ({
   dialog: { flex: 1 },
+  closing: { pointerEvents: 'none' },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   footer: {
     paddingHorizontal: spacing.lg,

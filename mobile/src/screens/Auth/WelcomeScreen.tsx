@@ -44,6 +44,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             />
           ))}
         </Row>
+        <Text variant="caption" align="right" style={styles.attribution}>
+          {t('auth.welcome.mapAttribution')}
+        </Text>
         <OfflineBanner />
         <Column gap="sm" style={styles.introduction}>
           <Logo size={84} />
@@ -93,6 +96,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     marginHorizontal: -20,
   },
+  // The gradient covers the map's own attribution.
+  attribution: { fontSize: 10 },
   introduction: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.xl },
   links: { justifyContent: 'center' },
   link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
