@@ -1,3 +1,5 @@
+import { createItem, createRestaurant, NEARBY_HOME } from '../../backend/test/support/catalog.ts';
+import { createFundedCustomer } from '../../backend/test/support/payments.ts';
 import { expect, saveScreenshot, test } from '../support/journey.ts';
 import {
   createPassenger,
@@ -41,14 +43,35 @@ test('blocks a second order after a dropped response, then opens the first', asy
   await expectSingleOrderOpened();
 });
 
-test('opens the order that was placed before a restart', async ({ server, openApp }) => {
-  const { customer, page, expectSingleOrderOpened } = await openFundedBooking(server, openApp);
+test('opens the order that was placed before a restart, and empties its cart', async ({
+  server,
+  openApp,
+}) => {
+  const restaurant = await createRestaurant(server, { name: 'Reef Canteen' });
+  await createItem(restaurant, { name: 'Taro soup', price: 600 });
+  const customer = await createFundedCustomer(server, server.operator, 2000);
+  await customer.post('/addresses', { ...NEARBY_HOME, label: 'Home' });
+  const page = await openApp({ customer });
+
+  await getButton(page, 'Food').click();
+  await page.getByRole('searchbox').fill('Reef Canteen');
+  await getButton(page, /^Reef Canteen/).click();
+  await getButton(page, /^Taro soup/).click();
+  await getButton(page, 'Add, 600 VUV').click();
+  await getButton(page, /^View cart/).click();
   await page.route('**/orders', (route) => route.fetch());
-  await getConfirmButton(page).click();
-  await expect.poll(async () => (await customer.get('/orders')).items).toHaveLength(1);
+  await getButton(page, 'Place order, 800 VUV').click();
+  await expect.poll(() => customer.get('/wallet')).toMatchObject({ balance: 1200 });
+  await saveScreenshot(page, 'checkout placing');
 
   await page.reload();
-  await expectSingleOrderOpened();
+  await expectHeading(page, 'Waiting for the restaurant');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Wallet, 1,200 VUV')).toBeVisible();
+  await getButton(page, 'Food').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(getButton(page, /^View cart/)).not.toBeVisible();
+  expect((await customer.get('/orders')).items).toHaveLength(1);
 });
 
 test('voids a request that had not reached the server before a restart', async ({

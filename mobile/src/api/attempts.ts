@@ -93,7 +93,7 @@ export async function recoverAttempt<Kind extends AttemptKind>(
 
 /**
  * Sends `body` under a persisted idempotency key, and settles only when the outcome is certain.
- * Returns null without sending while another attempt is open.
+ * Returns null if another attempt is open, in which case nothing is sent, or after sign-out.
  */
 export async function sendAttempt<Kind extends AttemptKind>(
   services: AttemptServices,
@@ -117,6 +117,8 @@ export async function sendAttempt<Kind extends AttemptKind>(
     completeAttempt(services, attempt, result);
     return { kind, result, isRecovered: false };
   } catch (error) {
+    const isSignedOut = useAttemptStore.getState().attempt !== attempt;
+    if (isSignedOut) return null;
     // A refusal is resolved too: it may answer the retry of a request that succeeded or is delayed.
     const outcome = await recoverAttempt(services, attempt);
     if (outcome) return outcome;

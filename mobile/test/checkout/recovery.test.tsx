@@ -4,6 +4,7 @@ import { sendAttempt } from '../../src/api/attempts';
 import { navigationRef } from '../../src/navigation';
 import { useAttemptStore } from '../../src/stores/attemptStore';
 import { onOrderPlaced } from '../../src/stores/orderPlacedEvents';
+import { startSignedInApi } from '../support/apiHarness';
 import { createErrorResponse, TIMEOUT_ERROR } from '../support/fakeServer';
 import {
   createFakeBackend,
@@ -141,6 +142,12 @@ describe('sendAttempt', () => {
     const sendTopUp = () => sendAttempt(services, 'topUp', { amount: 1000 });
     await act(() => Promise.all([sendTopUp(), sendTopUp()]));
     expect(backend.state.topUpCount).toBe(1);
+  });
+
+  it('does not resolve the key after its customer has signed out', async () => {
+    const services = await startSignedInApi(backend);
+    replaceResponses('POST /wallet/topups', () => services.session.signOut());
+    expect(await sendAttempt(services, 'topUp', { amount: 1000 })).toBeNull();
   });
 
   it('sends nothing when the key cannot be persisted', async () => {

@@ -1,25 +1,19 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, joinLabels, showToast, Text, Touchable } from '../../components';
 import { spacing } from '../../theme';
 
 interface CopyableValueProps {
-  name: string;
+  label: string;
   value: string;
-  caption?: string;
-  /** Replaces the default rendering of `value`. */
-  children?: ReactNode;
+  /** Shown in large type instead of `value`. */
+  headline?: string;
 }
 
-export function CopyableValue({
-  name,
-  value,
-  caption = name,
-  children,
-}: CopyableValueProps): ReactElement {
+export function CopyableValue({ label, value, headline }: CopyableValueProps): ReactElement {
   const { t } = useTranslation();
 
   async function copyValue() {
@@ -30,13 +24,19 @@ export function CopyableValue({
 
   return (
     <Touchable
-      label={joinLabels(name, value, t('bank.copy'))}
+      label={joinLabels(label, headline ?? value, t('bank.copy'))}
       onPress={() => void copyValue()}
       style={styles.row}
     >
       <Column gap="none" flex={1}>
-        <Text variant="caption">{caption}</Text>
-        {children ?? <Text variant="label">{value}</Text>}
+        <Text variant="caption">{label}</Text>
+        {headline ? (
+          <Text variant="headline" style={styles.headline}>
+            {headline}
+          </Text>
+        ) : (
+          <Text variant="label">{value}</Text>
+        )}
       </Column>
       <Icon icon={Copy} color="accent" />
     </Touchable>
@@ -45,4 +45,5 @@ export function CopyableValue({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  headline: { letterSpacing: 1 },
 });

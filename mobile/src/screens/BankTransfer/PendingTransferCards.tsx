@@ -21,7 +21,7 @@ function PendingTransferCard({ transfer }: { transfer: BankTransfer }) {
   return (
     <TouchableCard
       padding="rows"
-      label={joinLabels(title, subtitle)}
+      label={joinLabels(title, subtitle, t('wallet.status.pending'))}
       onPress={() => navigation.navigate('BankTransfer', { transferId: transfer.id })}
     >
       <ListRow

@@ -52,21 +52,17 @@ export function TransferInstructions({ transfer }: { transfer: BankTransfer }): 
       </View>
       <Card padding="rows" tone="accent" outline="accent">
         <CopyableValue
-          name={t('bank.reference')}
-          caption={stage === 'slipSent' ? undefined : t('bank.referenceHint')}
+          label={t(stage === 'slipSent' ? 'bank.reference' : 'bank.referenceHint')}
           value={transfer.reference}
-        >
-          <Text variant="headline" style={styles.reference}>
-            {formatReference(transfer)}
-          </Text>
-        </CopyableValue>
+          headline={formatReference(transfer)}
+        />
       </Card>
       <Card padding="rows">
-        <CopyableValue name={t('bank.bankName')} value={accountDetails.bankName} />
+        <CopyableValue label={t('bank.bankName')} value={accountDetails.bankName} />
         <Divider />
-        <CopyableValue name={t('bank.accountName')} value={accountDetails.accountName} />
+        <CopyableValue label={t('bank.accountName')} value={accountDetails.accountName} />
         <Divider />
-        <CopyableValue name={t('bank.accountNumber')} value={accountDetails.accountNumber} />
+        <CopyableValue label={t('bank.accountNumber')} value={accountDetails.accountNumber} />
       </Card>
       <TransferSteps transfer={transfer} />
       {slipUrl ? (
@@ -82,5 +78,4 @@ export function TransferInstructions({ transfer }: { transfer: BankTransfer }): 
 const styles = StyleSheet.create({
   amount: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   amountRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  reference: { letterSpacing: 1 },
 });

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   presets: { flexWrap: 'wrap' },
   preset: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 14,
     borderRadius: radii.control,

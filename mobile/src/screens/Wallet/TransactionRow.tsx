@@ -38,7 +38,7 @@ export function TransactionRow({ transaction }: { transaction: WalletTransaction
         title,
         subtitle,
         amountText,
-        balanceText && `${t('wallet.balance')} ${balanceText}`,
+        balanceText && `${balanceText} ${t('wallet.balance')}`,
       )}
       title={title}
       subtitle={subtitle}
