@@ -68,7 +68,7 @@ export const PROFESSIONALS: ProfessionalSeed[] = [
     category: 'Electrical',
     offers: [
       {
-        emoji: '🔌',
+        emoji: '⚡',
         name: 'Electrical repairs',
         ...createHourlyPrice(2500, 1),
         description: 'A licensed electrician for dead sockets, tripping switches and old wiring.',

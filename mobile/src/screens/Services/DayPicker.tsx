@@ -14,7 +14,7 @@ interface DayPickerProps {
 
 export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatPattern } = useFormat();
+  const { formatPattern } = useFormat();
   const month = formatPattern(selectedDate, 'MMMM');
   return (
     <>
@@ -30,7 +30,7 @@ export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): Rea
         {days.map(({ date, isAvailable }) => (
           <TouchableCard
             key={date}
-            label={formatDay(date)}
+            label={formatPattern(date, 'ddd D, MMMM')}
             isSelected={date === selectedDate}
             isDisabled={!isAvailable}
             onPress={() => onSelect(date)}

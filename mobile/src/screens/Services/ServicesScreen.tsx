@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOffersQuery, useServiceCategoriesQuery } from '../../api/queries/services';
 import { joinLabels, PaginatedList, Screen, TouchableCard } from '../../components';
 import { CatalogFilters, NoResults, useCatalogFilter } from '../../components/catalog';
+import { useFormat } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
 import { OfferSummary } from './OfferSummary';
@@ -11,10 +12,14 @@ import { useOfferText } from './useOfferText';
 
 function OfferCard({ offer }: { offer: ServiceOffer }) {
   const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const { price } = useOfferText(offer);
+  const { name, rating } = offer.professional;
+  const ratingText = rating ? `★ ${formatNumber(rating)}` : t('common.unrated');
   return (
     <TouchableCard
-      label={joinLabels(offer.name, offer.professional.name, price)}
+      label={joinLabels(offer.name, name, ratingText, price)}
       onPress={() => navigation.navigate('ServiceDetail', { offerId: offer.id })}
       style={{ padding: spacing.md }}
     >
