@@ -40,9 +40,13 @@ async function openMenu(page: Page, searchText: string, restaurantName: RegExp) 
 
 test('orders a dish from search to receipt, and orders it again', async ({ server, openApp }) => {
   const restaurant = await createRestaurant(server, { name: 'Reef Canteen' });
+  for (let index = 1; index <= 30; index++) {
+    await createItem(restaurant, { name: `Starter ${index}`, category: 'Starters' });
+  }
   await createItem(restaurant, {
     name: 'Wahoo à la crème',
     price: 700,
+    category: 'Mains',
     optionGroups: OPTION_GROUPS,
   });
   const customer = await createCustomer(server);
@@ -51,6 +55,8 @@ test('orders a dish from search to receipt, and orders it again', async ({ serve
   const page = await openApp({ customer });
 
   await openMenu(page, 'whaoo creme', /^Reef Canteen.*Wahoo à la crème.*200 VUV delivery/);
+  // The dish is too far down the virtualised menu to be rendered before the jump.
+  await page.getByRole('radio', { name: 'Mains' }).click();
   await expect(getButton(page, /^Wahoo/)).toBeVisible();
   await expectAccessible(page);
   await getButton(page, /^Wahoo/).click();

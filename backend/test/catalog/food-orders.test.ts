@@ -130,7 +130,7 @@ describe('refusals', () => {
   it('cancels a bank order and credits the wallet when the restaurant closed before the deposit', async () => {
     const order = await placeOrder(customer, input, 'bank');
     await restaurant.patch('/provider/me', { isOpen: false });
-    await recordDeposit(operator, order.bankTransfer!.reference, 800);
+    await recordDeposit(operator, order.bankTransfer.reference, 800);
     expect(await customer.get(`/orders/${order.id}`)).toMatchObject({
       status: 'cancelled',
       cancelCause: 'provider_closed',

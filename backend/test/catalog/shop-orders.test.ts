@@ -38,7 +38,7 @@ it("ships to any island for the merchant's fee, with an expected delivery date",
   const input = createShopInput(merchant, createLine(product, 2));
   const order = await placeOrder(customer, { ...input, dropoff: LUGANVILLE });
   expect(order).toMatchObject({ subtotal: 2000, deliveryFee: 300, total: 2300 });
-  expect(Date.parse(order.expectedDeliveryAt!) - Date.parse(order.createdAt)).toBe(2 * DAY_MS);
+  expect(Date.parse(order.expectedDeliveryAt) - Date.parse(order.createdAt)).toBe(2 * DAY_MS);
   await expect(
     placeOrder(customer, { ...input, dropoff: { lat: 48.86, lng: 2.35, text: 'Paris' } }),
   ).rejects.toMatchObject({ code: 'NO_ROUTE' });

@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import { DishRow } from './DishRow';
 import { MenuHeader } from './MenuHeader';
 import { createMenuRows, type MenuRow } from './menuRows';
-import { MenuTopBar, useMenuTopBarHeight } from './MenuTopBar';
+import { MenuTopBar, SectionBar, useMenuTopBarHeight } from './MenuTopBar';
 import { useMenuScroll } from './useMenuScroll';
 
 // Known heights let the list jump to a section without first loading the images before it.
