@@ -1,6 +1,5 @@
 import { ApiError } from '@wantaem/backend';
 import {
-  API_ERRORS,
   calculateDiscount,
   calculateFoodDeliveryFee,
   calculateItemsSubtotal,
@@ -8,7 +7,8 @@ import {
   calculateTotal,
   resolveItemOptions,
   TARIFFS,
-  validateCoupon,
+  validateCouponAvailability,
+  type CustomerCoupon,
   type OrderInput,
   type OrderLineInput,
   type Quote,
@@ -37,22 +37,21 @@ function priceOrder(
   return { subtotal: calculateItemsSubtotal(items), deliveryFee, priceLines: [], items };
 }
 
-function applyCoupon(
-  { coupons }: Account,
-  { couponCode, service }: OrderInput,
-  subtotal: number,
-): Pick<Quote, 'discount' | 'couponCode' | 'couponError'> {
-  if (!couponCode) return { discount: 0, couponCode: null };
-  const coupon = coupons.find(({ code }) => code === couponCode);
-  const errorCode = coupon && validateCoupon(coupon, { service, subtotal }, new Date());
-  if (coupon && !errorCode) return { discount: calculateDiscount(coupon, subtotal), couponCode };
-  const code = errorCode ?? 'COUPON_NOT_FOUND';
-  return { discount: 0, couponCode: null, couponError: { code, message: API_ERRORS[code][1] } };
+export function getUsableCoupon({ coupons }: Account, code: string): CustomerCoupon {
+  const coupon = coupons.find((candidate) => candidate.code === code);
+  if (!coupon) throw new ApiError('COUPON_NOT_FOUND');
+  const errorCode = validateCouponAvailability(coupon, new Date());
+  if (errorCode) throw new ApiError(errorCode);
+  return coupon;
 }
 
 export function createQuote(account: Account, input: OrderInput): Quote {
   const price = priceOrder(input);
-  const amounts = { ...price, ...applyCoupon(account, input, price.subtotal) };
+  const couponCode = input.couponCode ?? null;
+  const discount = couponCode
+    ? calculateDiscount(getUsableCoupon(account, couponCode), price.subtotal)
+    : 0;
+  const amounts = { ...price, couponCode, discount };
   return {
     ...amounts,
     total: calculateTotal(amounts),

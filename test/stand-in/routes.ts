@@ -9,6 +9,7 @@ import {
   phoneStartInputSchema,
   phoneVerifyInputSchema,
   placeOrderInputSchema,
+  saveCouponInputSchema,
   updateProfileInputSchema,
   type AppConfig,
   type AuthResult,
@@ -19,7 +20,7 @@ import express, { type ErrorRequestHandler, type Express, type Request } from 'e
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Account, Accounts } from './account.ts';
 import { cancelOrder, placeOrder } from './orders.ts';
-import { createQuote } from './quotes.ts';
+import { createQuote, getUsableCoupon } from './quotes.ts';
 import { AIRPORT, MARKET, MENUS, ROUTE } from './sample-data.ts';
 
 type Route<Context> = [
@@ -82,6 +83,11 @@ const CUSTOMER_ROUTES: Route<Account>[] = [
   ['get', '/wallet/transactions', () => createPage([])],
   ['get', '/notifications', () => createPage([])],
   ['get', '/coupons', () => createPage([])],
+  [
+    'post',
+    '/coupons',
+    (account, { body }) => getUsableCoupon(account, saveCouponInputSchema.parse(body).code),
+  ],
   ['get', '/addresses', ({ addresses }) => createPage(addresses)],
   [
     'post',

@@ -1,7 +1,10 @@
 import { Inbox, openHttpServer } from '@wantaem/dev';
-import { Accounts } from '../stand-in/account.ts';
+import type { PaymentMethod } from '@wantaem/domain';
+import { Accounts, type Account } from '../stand-in/account.ts';
 import { FakeEmitter } from '../stand-in/fake-emitter.ts';
+import { placeOrder } from '../stand-in/orders.ts';
 import { createApi } from '../stand-in/routes.ts';
+import { AIRPORT, MARKET } from '../stand-in/sample-data.ts';
 import { createBrowserTest } from './browser-test.ts';
 import { serveApp } from './serve-app.ts';
 
@@ -28,3 +31,15 @@ async function startStandInServer() {
 }
 
 export const test = createBrowserTest(startStandInServer);
+
+/** Places a standard ride of 1,020 VUV. */
+export function placeRide(account: Account, paymentMethod: PaymentMethod = 'cash') {
+  return placeOrder(account, {
+    service: 'taxi',
+    rideClass: 'standard',
+    pickup: { ...MARKET, text: MARKET.name },
+    dropoff: { ...AIRPORT, text: AIRPORT.name },
+    paymentMethod,
+    expectedTotal: 1020,
+  });
+}

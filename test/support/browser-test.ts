@@ -13,6 +13,8 @@ export interface AppOptions extends BrowserContextOptions {
   /** Off by default, because a push banner covers the top of the screen for some seconds. */
   areNotificationsEnabled?: boolean;
   device?: Partial<DeviceSettings>;
+  /** Off by default, because streets are slow to draw without a GPU. Markers and routes still show. */
+  hasMapTiles?: boolean;
 }
 
 function createContextOptions(origin: string, options: AppOptions): BrowserContextOptions {
@@ -78,8 +80,10 @@ export function createBrowserTest<Server extends { appUrl: string; close(): Prom
         expect(pageErrors).toEqual([]);
       });
 
-      return async (options: AppOptions = {}) => {
+      return async ({ hasMapTiles = false, ...options }: AppOptions = {}) => {
         const context = await browser.newContext(createContextOptions(server.appUrl, options));
+        if (!hasMapTiles)
+          await context.route('**/*.pbf', (route) => route.fulfill({ status: 204 }));
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => pageErrors.push(error));

@@ -24,7 +24,7 @@ export interface Session {
 }
 
 export function createSession(
-  { tokenStore, push }: Pick<Platform, 'tokenStore' | 'push'>,
+  { tokenStore, push, imagePicker }: Platform,
   sendRequest: SendRequest,
   queryClient: QueryClient,
 ): Session {
@@ -56,6 +56,7 @@ export function createSession(
       clearCustomerStorage(),
       tokenStore.clear(),
       push.unregister(),
+      Promise.resolve().then(() => imagePicker.discardPhotos()),
     ]);
     useSessionStore.setState({ status: 'signedOut' });
     clearMemory();

@@ -46,6 +46,8 @@ export type PhotoResult = { status: 'picked'; photo: Photo } | { status: 'cancel
 
 export interface ImagePicker {
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  /** Deletes the app's copies of the photos picked so far. */
+  discardPhotos(): void;
 }
 
 export interface Connectivity {

@@ -127,13 +127,14 @@ describe('sign-out', () => {
     useCartStore.setState({ lines: ['secret of A'] });
     queryClient.setQueryData(queryKeys.addresses, ['secret of A']);
     queryClient.setQueryData(queryKeys.orders.detail('order-1'), { title: 'secret of A' });
-    platform.push.unregister.mockClear();
+    jest.clearAllMocks();
 
     await session.signOut();
     await session.startSession(createAuthResult({ id: 'customer-b' }));
     await flushCacheWrites();
 
     expect(platform.push.unregister).toHaveBeenCalledTimes(1);
+    expect(platform.imagePicker.discardPhotos).toHaveBeenCalledTimes(1);
     expect(useCartStore.getState().lines).toEqual([]);
     expect(queryClient.getQueriesData({})).toMatchObject([
       [queryKeys.profile, { id: 'customer-b' }],

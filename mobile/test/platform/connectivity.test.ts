@@ -15,7 +15,8 @@ it("probes the backend's /health instead of Google", async () => {
 it.each([
   [{ isConnected: false, isInternetReachable: false }, false],
   [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, true],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: true, isInternetReachable: true }, true],
 ])('reports %j as isConnected=%s', (state, expected) => {
   const listener = jest.fn();
   createNetInfoConnectivity('http://localhost').subscribe(listener);

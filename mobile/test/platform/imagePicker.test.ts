@@ -1,8 +1,10 @@
+import { Directory } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { expoImagePicker } from '../../src/platform/native/expoImagePicker';
 
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), Paths: { cache: 'cache' } }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -50,4 +52,14 @@ it('returns denied without opening the camera', async () => {
   Picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   expect(await expoImagePicker.pickPhoto('camera')).toEqual({ status: 'denied' });
   expect(Picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+it('deletes the cache directories that hold photos', () => {
+  const paths = new Set(['cache/ImagePicker', 'cache/ImageManipulator', 'cache/Mapbox']);
+  Directory.mockImplementation((...parts) => ({
+    exists: true,
+    delete: () => paths.delete(parts.join('/')),
+  }));
+  expoImagePicker.discardPhotos();
+  expect([...paths]).toEqual(['cache/Mapbox']);
 });

@@ -21,7 +21,10 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): Platform 
       getCurrentPosition: jest.fn(async () => ({ status: 'unavailable' })),
       openSettings: jest.fn(async () => {}),
     },
-    imagePicker: { pickPhoto: jest.fn(async () => ({ status: 'cancelled' })) },
+    imagePicker: {
+      pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
+      discardPhotos: jest.fn(),
+    },
     connectivity: { subscribe: jest.fn(() => () => {}) },
     socialSignIn: { providers: [], signIn: jest.fn(async () => null) },
     shareText: jest.fn(async () => {}),

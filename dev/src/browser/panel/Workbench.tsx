@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
+import { LoginsSection } from './LoginsSection';
 import { SimulatorSection } from './SimulatorSection';
 import './workbench.css';
 
@@ -18,6 +19,7 @@ export function Workbench(): ReactElement {
           <h1>Wantaem</h1>
           <p>The real app and backend, with stand-ins for the phone and the outside world.</p>
         </header>
+        <LoginsSection />
         <InboxSection />
         <SimulatorSection />
         <DeviceSection />

@@ -1,5 +1,7 @@
 import { PHOTO_ENCODING, type ImagePicker } from '@wantaem/mobile/platform';
 
+const objectUrls: string[] = [];
+
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
   return new Promise((resolve) => {
@@ -24,12 +26,15 @@ export const imagePicker: ImagePicker = {
     const file = await chooseFile();
     if (!file) return { status: 'cancelled' };
     const jpeg = await convertToJpeg(file);
+    const uri = URL.createObjectURL(jpeg);
+    objectUrls.push(uri);
     return {
       status: 'picked',
       photo: {
-        uri: URL.createObjectURL(jpeg),
+        uri,
         appendTo: (form, fieldName) => form.append(fieldName, jpeg, 'photo.jpg'),
       },
     };
   },
+  discardPhotos: () => objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),
 };

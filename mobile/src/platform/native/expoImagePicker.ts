@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -7,6 +8,9 @@ import {
 } from 'expo-image-picker';
 import { PHOTO_ENCODING } from '../photoEncoding';
 import type { ImagePicker } from '../types';
+
+/** Where expo-image-picker and expo-image-manipulator write their results. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 declare global {
   interface FormData {
@@ -48,5 +52,12 @@ export const expoImagePicker: ImagePicker = {
           form.append(fieldName, { uri, name: 'photo.jpg', type: 'image/jpeg' }),
       },
     };
+  },
+
+  discardPhotos: () => {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
