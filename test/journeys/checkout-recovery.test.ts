@@ -4,6 +4,7 @@ import { expect, saveScreenshot, test } from '../support/journey.ts';
 import {
   createPassenger,
   expectHeading,
+  getButton,
   getConfirmButton,
   openRideBooking,
 } from '../support/payment-steps.ts';

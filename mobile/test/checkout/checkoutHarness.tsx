@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ToastHost } from '../../src/components';
 import {
+  AttemptBanner,
   PaymentSection,
   PlaceOrderButton,
   useAttemptRecovery,
@@ -24,7 +25,7 @@ const BlankScreen = () => null;
 
 function HomeScreen() {
   useAttemptRecovery();
-  return null;
+  return <AttemptBanner />;
 }
 
 function CheckoutScreen({ route }) {

@@ -79,6 +79,7 @@ describe('after a lost response', () => {
   it('opens the one top-up that was created', async () => {
     replaceResponses('POST /wallet/topups');
     await openScreen(backend, 'TopUp');
+    await screen.findByText('Balance now');
     await fireEvent.press(screen.getByRole('radio', { name: '5,000 VUV' }));
     await pressButton('Continue, 5,000 VUV');
     await waitFor(() => expect(getRouteNames()).toEqual(['Home', 'BankTransfer']));
