@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from '../../src/components/Text';
 import { createFakePlatform } from '../support/fakePlatform';
 import { getSocket } from '../support/fakeSocket';
-import { DROPOFF, PICKUP } from './orderFixture';
+import { createOrder, DROPOFF, PICKUP } from './orderFixture';
 import { renderOrder } from './renderOrder';
 
 // Every part of the screen contains text, so the renders of Text show which parts re-rendered.
@@ -91,6 +91,24 @@ test('requests a new route at most once a minute while the driver is off it', as
     await sendPing(-17.73, { lng: PICKUP.lng + index * 0.005 });
   }
   expect(countRouteRequests()).toBe(2);
+});
+
+test('polls the order every 90 seconds while live, and every 30 without the socket', async () => {
+  const getOrder = jest.fn(() =>
+    createOrder({ lastPing: { ...PICKUP, heading: 0, at: new Date().toISOString() } }),
+  );
+  await renderOrder({}, { routes: { 'GET /orders/order-1': getOrder } });
+  await act(async () => getSocket().acceptHandshake());
+  await advanceTime(10);
+
+  getOrder.mockClear();
+  await advanceTime(95_000);
+  expect(getOrder).toHaveBeenCalledTimes(1);
+
+  await act(async () => getSocket().close());
+  getOrder.mockClear();
+  await advanceTime(95_000);
+  expect(getOrder).toHaveBeenCalledTimes(3);
 });
 
 test('shows "Position delayed" from 60 seconds after a ping until the next one', async () => {

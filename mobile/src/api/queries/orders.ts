@@ -15,6 +15,7 @@ import {
   type Page,
   type RatingInput,
 } from '@wantaem/domain';
+import { useIsSocketConnected } from '../../stores/connectionStore';
 import { useApi } from '../ApiContext';
 import { isTransientError, type ApiError } from '../apiError';
 import { cacheOrder, findListedOrder, reconcileOrder } from '../orderCache';
@@ -22,9 +23,21 @@ import { POLL_INTERVAL_MS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
+/** A connected socket with current positions makes polling a rare fallback, which saves mobile data. */
+const LIVE_POLL_INTERVAL_MS = 3 * POLL_INTERVAL_MS;
+
+function getPollInterval(order: Order | undefined, isSocketConnected: boolean): number | false {
+  if (!order || isTerminalStatus(order.status)) return false;
+  const pingAgeMs = order.lastPing ? Date.now() - Date.parse(order.lastPing.at) : Infinity;
+  return isSocketConnected && pingAgeMs < POLL_INTERVAL_MS
+    ? LIVE_POLL_INTERVAL_MS
+    : POLL_INTERVAL_MS;
+}
+
 export function useOrderQuery(orderId: string): UseQueryResult<Order> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const isSocketConnected = useIsSocketConnected();
   return useQuery({
     queryKey: queryKeys.orders.detail(orderId),
     queryFn: async ({ signal }) =>
@@ -32,8 +45,7 @@ export function useOrderQuery(orderId: string): UseQueryResult<Order> {
     // Any listed order opens at once, also offline.
     initialData: () => findListedOrder(queryClient, orderId),
     initialDataUpdatedAt: 0,
-    refetchInterval: ({ state }) =>
-      state.data && !isTerminalStatus(state.data.status) ? POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state }) => getPollInterval(state.data, isSocketConnected),
   });
 }
 

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactElement {
   const { MapView } = usePlatform();
   const navigation = useAppNavigation();
 
-  // Home stays mounted below every screen, and uses no mobile data while it is covered.
+  // Home stays mounted below every screen, so its lists stop refetching while it is covered.
   const queryOptions = { isEnabled: useIsFocused() };
   const { data: activeOrders = [] } = useOrdersQuery({ state: 'active' }, queryOptions);
   // Keeps the history and the recent addresses available offline.
