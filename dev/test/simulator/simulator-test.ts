@@ -11,10 +11,11 @@ export const LONG_TICK_MS = 60_000;
 
 /** Fixtures: a backend with one driver per file; a customer and a task runner per test. */
 export const it = test
-  .extend('server', { scope: 'file' }, async ({}, { onCleanup }) => {
+  .extend('devMap', { scope: 'file' }, () => loadDevMap())
+  .extend('server', { scope: 'file' }, async ({ devMap }, { onCleanup }) => {
     const database = await createTemporaryDatabase();
     await migrateDatabase(database.url);
-    const backend = await startBackend(database.url, { mapData: (await loadDevMap()).mapData });
+    const backend = await startBackend(database.url, { mapData: devMap.mapData });
     onCleanup(async () => {
       await backend.app.close();
       await database.drop();

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 0,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
   illustration: { height: ILLUSTRATION_SIZES.L, justifyContent: 'center' },

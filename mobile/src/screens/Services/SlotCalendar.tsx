@@ -20,7 +20,7 @@ export function SlotCalendar({ days, selection }: SlotCalendarProps): ReactEleme
   const navigation = useAppNavigation();
   const { date, slotStart, unavailableStart } = selection;
 
-  if (!date) {
+  if (!date || !days.some((day) => day.isAvailable)) {
     return (
       <EmptyState
         illustration="calendar"

@@ -30,7 +30,7 @@ export function useSlotSelection(offerId: string, hours: number): SlotSelection 
     slotsQuery,
     date,
     slotStart: slot?.start,
-    unavailableStart: slotsQuery.data && !slot ? selection.start : undefined,
+    unavailableStart: slotsQuery.data?.length && !slot ? selection.start : undefined,
     selectDate: (newDate) => {
       if (newDate !== date) setSelection({ date: newDate });
     },
