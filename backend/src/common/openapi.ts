@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { DocumentBuilder, SwaggerModule, type OpenAPIObject } from '@nestjs/swagger';
 
-export function serveOpenApi(app: INestApplication): void {
+export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
   const apiKeyScheme = { type: 'apiKey', in: 'header', name: 'X-API-Key' } as const;
   const definition = new DocumentBuilder()
     .setOpenAPIVersion('3.1.0')
@@ -12,7 +12,11 @@ export function serveOpenApi(app: INestApplication): void {
     .addApiKey(apiKeyScheme, 'operator')
     .addSecurityRequirements('customer')
     .build();
-  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, definition), {
+  return SwaggerModule.createDocument(app, definition);
+}
+
+export function serveOpenApi(app: INestApplication): void {
+  SwaggerModule.setup('docs', app, () => createOpenApiDocument(app), {
     jsonDocumentUrl: 'openapi.json',
   });
 }

@@ -1,15 +1,16 @@
 import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { Clock } from '../common/clock.ts';
 import { LOGGER, type Logger } from '../common/logger.ts';
 import { CONFIG, type DatabaseConfig } from '../config/config.ts';
-import { isDatabaseUnavailable } from './errors.ts';
+import { isDatabaseUnavailable, throwQueryError } from './errors.ts';
 
 // Both are shorter than the app's 10 s timeout, so that it receives a 503 instead.
 const CONNECTION_TIMEOUT_MS = 4000;
 const QUERY_TIMEOUT_MS = 8000;
+/** Precedes the query timeout, after which PostgreSQL would keep the abandoned connection waiting. */
+const LOCK_TIMEOUT_MS = 7000;
 /** Releases the locks of an instance that stopped without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
@@ -22,10 +23,6 @@ export interface Transaction extends Executor {
   /** The one time that everything in the transaction is decided by and stamped with. */
   readonly now: Date;
   afterCommit(callback: () => void): void;
-}
-
-function throwConnectionError(cause: Error): never {
-  throw new DrizzleQueryError('transaction control', [], cause);
 }
 
 @Injectable()
@@ -44,6 +41,7 @@ export class Database implements Executor, OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
+      lock_timeout: LOCK_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     });
     // An 'error' event without a listener ends the process. The pool covers idle connections only.
@@ -59,17 +57,17 @@ export class Database implements Executor, OnApplicationShutdown {
   async runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const connection = await this.pool.connect().catch(throwConnectionError);
+    const connection = await this.pool.connect().catch(throwQueryError);
     const commitCallbacks: (() => void)[] = [];
     let result: Result;
     try {
-      await connection.query('BEGIN').catch(throwConnectionError);
+      await connection.query('BEGIN').catch(throwQueryError);
       result = await work({
         orm: this.getOrm(connection),
         now: this.clock.now(),
         afterCommit: (callback) => commitCallbacks.push(callback),
       });
-      await connection.query('COMMIT').catch(throwConnectionError);
+      await connection.query('COMMIT').catch(throwQueryError);
     } catch (error) {
       const isBroken =
         isDatabaseUnavailable(error) ||

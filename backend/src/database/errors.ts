@@ -1,8 +1,13 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, transaction rollback, resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+/** Connection, idle timeout, transaction rollback, resources, lock timeout, operator intervention. */
+const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|55P03|57)/;
+
+/** Wraps the error of a direct call to the driver as Drizzle wraps that of a query. */
+export function throwQueryError(cause: Error): never {
+  throw new DrizzleQueryError('driver call', [], cause);
+}
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;

@@ -87,8 +87,8 @@ export class DispatchService {
               endReason: reason,
             });
       }
-      if (order.busyDriverId && order.busyDriverId !== providerId)
-        throw createNotFoundError('Order');
+      const driverId = order.service === 'food' ? order.courierId : order.providerId;
+      if (driverId && driverId !== providerId) throw createNotFoundError('Order');
       if (!canTransition(order, 'rejected', 'provider'))
         throw createTransitionError(order, 'rejected');
       await transaction.orm

@@ -11,7 +11,11 @@ export const isOfferedToDriver = sql`(${isEligibleDriver(orders)}
   AND (${orders.service} IN ('taxi', 'parcel')
     OR ${orders.service} = 'food' AND ${orders.acceptedAt} IS NOT NULL))`;
 
-export const isVisibleToProvider = sql`(${orders.status} <> 'awaiting_payment'
+/** A bank order that is or ended unpaid was never shown to a provider. */
+const wasPlaced = sql`(${orders.paymentMethod} <> 'bank'
+  OR ${orders.paymentStatus} IN ('paid', 'refunded'))`;
+
+export const isVisibleToProvider = sql`(${wasPlaced}
   AND (${providers.id} IN (${orders.providerId}, ${orders.courierId}) OR ${isOfferedToDriver}))`;
 
 export const isAvailableToProvider = sql`(${orders.status} IN ('placed', 'accepted', 'preparing') AND CASE

@@ -27,13 +27,13 @@ export function mapProviderOrder(
   viewerId: string,
   now: Date,
 ): ProviderOrder {
-  const hasAccepted =
-    order.acceptedAt !== null && [order.providerId, order.courierId].includes(viewerId);
+  const isServing =
+    order.acceptedAt && !order.endedAt && [order.providerId, order.courierId].includes(viewerId);
   // Parsing drops every column that the schema does not list.
   return providerOrderSchema.parse({
     ...order,
     customer,
     etaMinutes: calculateEtaMinutes(order, now),
-    ...(!hasAccepted && redactPersonalData(order)),
+    ...(!isServing && redactPersonalData(order)),
   });
 }

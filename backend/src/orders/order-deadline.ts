@@ -18,3 +18,7 @@ export function calculateDeadline(
     ? order.slotStart
     : deadline.toISOString();
 }
+
+export function isOverdue({ expiresAt }: Pick<OrderRow, 'expiresAt'>, now: Date): boolean {
+  return expiresAt !== null && new Date(expiresAt) <= now;
+}

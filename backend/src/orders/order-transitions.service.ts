@@ -19,7 +19,7 @@ import { getProviderPosition } from '../providers/provider.mapper.ts';
 import { ProvidersService } from '../providers/providers.service.ts';
 import { ArrivalService, calculateEtaMinutes } from './arrival.service.ts';
 import { OrderClosingService } from './order-closing.service.ts';
-import { calculateDeadline } from './order-deadline.ts';
+import { calculateDeadline, isOverdue } from './order-deadline.ts';
 import { orders, orderStatusHistory, type OrderRow } from './orders.tables.ts';
 
 export interface Transition {
@@ -56,7 +56,9 @@ export class OrderTransitionsService {
     transition: Transition,
   ): Promise<OrderRow> {
     const { status, actor, providerId = order.providerId } = transition;
-    if (!canTransition(order, status, actor) || (status === 'accepted' && !providerId))
+    // After an outage, an accept can reach an overdue order before the deadline job does.
+    const isAcceptable = providerId && !isOverdue(order, transaction.now);
+    if (!canTransition(order, status, actor) || (status === 'accepted' && !isAcceptable))
       throw createTransitionError(order, status);
     const { orm, now } = transaction;
     const provider = providerId ? await this.providers.getProvider(transaction, providerId) : null;
@@ -81,22 +83,20 @@ export class OrderTransitionsService {
       .update(orders)
       .set({ ...changes, ...arrival })
       .where(eq(orders.id, order.id));
-    await orm
-      .insert(orderStatusHistory)
-      .values({
-        orderId: order.id,
-        version: updatedOrder.version,
-        status,
-        actor,
-        at: now.toISOString(),
-      });
+    await orm.insert(orderStatusHistory).values({
+      orderId: order.id,
+      version: updatedOrder.version,
+      status,
+      actor,
+      at: now.toISOString(),
+    });
     await this.publishStatus(transaction, updatedOrder, provider?.name ?? null);
     return updatedOrder;
   }
 
   /** Ends `order`, which must be locked, if its deadline for payment or acceptance has passed. */
   async enforceDeadline(transaction: Transaction, order: OrderRow): Promise<OrderRow> {
-    if (!order.expiresAt || new Date(order.expiresAt) > transaction.now) return order;
+    if (!isOverdue(order, transaction.now)) return order;
     return this.transitionOrder(
       transaction,
       order,

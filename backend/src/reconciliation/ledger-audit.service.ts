@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { MINUTE_MS, type LedgerAudit } from '@wantaem/domain';
 import { Database } from '../database/database.ts';
+import { throwQueryError } from '../database/errors.ts';
 
 const AUDIT_TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -56,7 +57,9 @@ export class LedgerAuditService {
 
   async auditLedger(): Promise<LedgerAudit> {
     const query = { text: AUDIT_QUERY, query_timeout: AUDIT_TIMEOUT_MS };
-    const { rows } = await this.database.pool.query<LedgerAudit['discrepancies'][number]>(query);
+    const { rows } = await this.database.pool
+      .query<LedgerAudit['discrepancies'][number]>(query)
+      .catch(throwQueryError);
     return { isConsistent: rows.length === 0, discrepancies: rows };
   }
 }

@@ -1,7 +1,4 @@
-import { addMilliseconds, DAY_MS, getVanuatuDate } from '@wantaem/domain';
-import sharp from 'sharp';
 import { createProvider, type Customer, type Operator, type Provider } from '../support/actors.ts';
-import { createFileForm } from '../support/api-client.ts';
 import {
   createFoodInput,
   createItem,
@@ -10,8 +7,10 @@ import {
   createRestaurant,
   createShopInput,
 } from '../support/catalog.ts';
+import { createServiceInput } from '../support/home-services.ts';
 import { advanceOrder, LOCAL_PARCEL, placeOrder, RIDE, startRide } from '../support/orders.ts';
 import { recordDeposit } from '../support/payments.ts';
+import { createPhotoForm } from '../support/photos.ts';
 import { readLatestCode, registerByEmail } from '../support/sign-in.ts';
 import type { TestServer } from '../support/test-server.ts';
 
@@ -33,11 +32,6 @@ const { text, email, phone, receiverPhone, pushId, pickupLat, pickupLng, dropoff
 const pickup = { lat: pickupLat, lng: pickupLng, text, notes: text };
 const dropoff = { lat: dropoffLat, lng: dropoffLng, text, notes: text };
 
-async function createPhotoForm() {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } });
-  return createFileForm(await image.jpeg().toBuffer());
-}
-
 async function createBankHistory(customer: Customer, operator: Operator) {
   const topUp = await customer.post('/wallet/topups', { amount: 50_000 });
   await customer.post(`/wallet/topups/${topUp.id}/slip`, await createPhotoForm());
@@ -47,19 +41,6 @@ async function createBankHistory(customer: Customer, operator: Operator) {
   const rejected = await customer.post('/wallet/topups', { amount: 100 });
   await operator.post(`/operator/bank-transfers/${rejected.id}/reject`, { reason: text });
   await operator.post(`/operator/users/${customer.id}/payouts`, { amount: 100, reason: text });
-}
-
-async function createServiceInput(customer: Customer, professional: Provider) {
-  const offer = await professional.post('/provider/offers', {
-    name: 'Tap repair',
-    category: 'plumbing',
-    priceType: 'fixed',
-    price: 2000,
-    slotMinutes: 60,
-  });
-  const date = getVanuatuDate(addMilliseconds(new Date(), 2 * DAY_MS));
-  const { items } = await customer.get(`/services/${offer.id}/slots?date=${date}`);
-  return { service: 'service', offerId: offer.id, slotStart: items[0].start };
 }
 
 async function createOrderHistory(server: TestServer, customer: Customer, operator: Operator) {

@@ -5,7 +5,7 @@ type Headers = Record<string, string>;
 /** `request` returns any response. The other methods return the body of a 2xx, or throw. */
 export function createApiClient(baseUrl: string, defaultHeaders: Headers = {}) {
   async function request(method: string, path: string, body?: unknown, headers: Headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(baseUrl + path, {
       method,
       headers: {

@@ -9,10 +9,14 @@ function getDatabaseUrl(name: string) {
   return url.href;
 }
 
-async function runAdminStatement(statement: string) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+export async function queryRows(databaseUrl: string, statement: string) {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
+}
+
+async function runAdminStatement(statement: string) {
+  await queryRows(getDatabaseUrl('postgres'), statement);
 }
 
 /** Creates a database on DATABASE_URL's server. The database that the URL names is not touched. */

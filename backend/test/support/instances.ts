@@ -24,27 +24,36 @@ export async function startHttpServer(handleRequest: RequestListener) {
   return `http://${await listenOnLoopback(server)}`;
 }
 
+/** `reset` closes every connection. `stall` keeps them open and forwards nothing. */
+type Outage = 'reset' | 'stall';
+
 /** Simulates an outage of PostgreSQL or Redis for the clients of the returned `url` alone. */
 export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
   const url = new URL(targetUrl);
   const target = { host: url.hostname, port: Number(url.port || defaultPort) };
-  const clients = new Set<Socket>();
-  let isReachable = true;
+  const sockets = new Set<Socket>();
+  let outage: Outage | null = null;
   const proxy = createServer((client) => {
-    if (!isReachable) return void client.destroy();
+    if (outage === 'reset') return void client.destroy();
     const upstream = connect(target);
-    clients.add(client);
     client.pipe(upstream).pipe(client);
-    const closeBoth = () => [client, upstream].forEach((socket) => socket.destroy());
-    for (const socket of [client, upstream]) socket.on('error', closeBoth).on('close', closeBoth);
+    const closeBoth = () =>
+      [client, upstream].forEach((socket) => sockets.delete(socket.destroy()));
+    for (const socket of [client, upstream]) {
+      sockets.add(socket.setNoDelay().on('error', closeBoth).on('close', closeBoth));
+      if (outage === 'stall') socket.cork();
+    }
   });
   url.host = await listenOnLoopback(proxy);
   return {
     url: url.href,
-    startOutage() {
-      isReachable = false;
-      for (const client of clients) client.destroy();
+    startOutage(kind: Outage = 'reset') {
+      outage = kind;
+      sockets.forEach((socket) => (kind === 'reset' ? socket.destroy() : socket.cork()));
     },
-    endOutage: () => void (isReachable = true),
+    endOutage() {
+      outage = null;
+      sockets.forEach((socket) => socket.uncork());
+    },
   };
 }

@@ -27,7 +27,7 @@ export const operatorOrderQuerySchema = orderListQuerySchema.extend({
 });
 export type OperatorOrderQuery = z.infer<typeof operatorOrderQuerySchema>;
 
-/** Until the provider accepts, the customer, the receiver and all notes are withheld. */
+/** The customer, the receiver and all notes are withheld before acceptance and after the end. */
 export const providerOrderSchema = orderSchema
   .pick({
     id: true,

@@ -30,8 +30,10 @@ export function createParsedTextSchema<Value>(
 }
 
 export const idSchema = z.uuid().toLowerCase();
+/** Converts to UTC, because PostgreSQL refuses an offset over 15:59 and a very long fraction. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => new Date(text).toISOString())
   .regex(/^(19[7-9]|2)/, 'Expected a year from 1970 to 2999');
 export const dateSchema = z.iso.date().regex(/^2/, 'Expected a year from 2000 to 2999');
 export const MAX_AMOUNT = 100_000_000;

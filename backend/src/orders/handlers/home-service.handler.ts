@@ -27,7 +27,7 @@ export class HomeServiceHandler implements ServiceHandler<'service'> {
       imageId: offer.imageId,
       provider: professional,
       offerId: offer.id,
-      slotStart: new Date(input.slotStart).toISOString(),
+      slotStart: input.slotStart,
       slotEnd: addMilliseconds(
         input.slotStart,
         calculateBookingDurationMs(offer, hours),
