@@ -88,7 +88,8 @@ export function PaginatedList<Item>({
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      windowSize={9}
+      windowSize={5}
+      initialNumToRender={6}
       onEndReachedThreshold={1}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
@@ -115,7 +116,7 @@ export function PaginatedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   spaced: { marginBottom: spacing.md },
   gridRow: { marginHorizontal: -spacing.md / 2 },
   gridCell: { paddingHorizontal: spacing.md / 2 },

@@ -1,13 +1,10 @@
 import bank from '../../assets/illustrations/bank.webp';
 import bell from '../../assets/illustrations/bell.webp';
-import broom from '../../assets/illustrations/broom.webp';
 import calendar from '../../assets/illustrations/calendar.webp';
 import cart from '../../assets/illustrations/cart.webp';
 import cash from '../../assets/illustrations/cash.webp';
-import chat from '../../assets/illustrations/chat.webp';
 import check from '../../assets/illustrations/check.webp';
 import cross from '../../assets/illustrations/cross.webp';
-import envelope from '../../assets/illustrations/envelope.webp';
 import food from '../../assets/illustrations/food.webp';
 import gift from '../../assets/illustrations/gift.webp';
 import hourglass from '../../assets/illustrations/hourglass.webp';
@@ -16,11 +13,8 @@ import lifebuoy from '../../assets/illustrations/lifebuoy.webp';
 import map from '../../assets/illustrations/map.webp';
 import offline from '../../assets/illustrations/offline.webp';
 import parcel from '../../assets/illustrations/parcel.webp';
-import party from '../../assets/illustrations/party.webp';
-import pin from '../../assets/illustrations/pin.webp';
 import purse from '../../assets/illustrations/purse.webp';
 import receipt from '../../assets/illustrations/receipt.webp';
-import scooter from '../../assets/illustrations/scooter.webp';
 import search from '../../assets/illustrations/search.webp';
 import shell from '../../assets/illustrations/shell.webp';
 import shopping from '../../assets/illustrations/shopping.webp';
@@ -34,14 +28,11 @@ import wave from '../../assets/illustrations/wave.webp';
 export const ILLUSTRATIONS = {
   bank,
   bell,
-  broom,
   calendar,
   cart,
   cash,
-  chat,
   check,
   cross,
-  envelope,
   food,
   gift,
   hourglass,
@@ -50,11 +41,8 @@ export const ILLUSTRATIONS = {
   map,
   offline,
   parcel,
-  party,
-  pin,
   purse,
   receipt,
-  scooter,
   search,
   shell,
   shopping,

@@ -53,6 +53,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       footer={
         <>
           <ErrorBanner error={error} />
+          <TextField
+            label={t('settings.deletion.confirmation', { word: CONFIRMATION_WORD })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            value={confirmationText}
+            onChangeText={setConfirmationText}
+          />
           <Button
             variant="danger"
             label={t('settings.deletion.submit')}
@@ -93,14 +101,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           />
         ))}
       </Card>
-      <TextField
-        label={t('settings.deletion.confirmation', { word: CONFIRMATION_WORD })}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-      />
     </Screen>
   );
 }
