@@ -48,7 +48,7 @@ function PresentedSheet({ isFullHeight, ...contentProps }: Omit<SheetProps, 'isO
       modal?.dismiss();
       useOpenSheetCount.setState((count) => count - 1);
     };
-  }, []);
+  }, [propsStore]);
 
   useAndroidBack(contentProps.onClose);
 
