@@ -87,6 +87,16 @@ describe('ordering is blocked', () => {
   );
 });
 
+it('reports no shortfall when the debit arrives before the response', async () => {
+  const { state, routes, queryClient } = await openCheckout({ balance: 900 });
+  routes['POST /orders'] = createPendingResponse;
+  await pressButton(PLACE_ORDER);
+  state.balance = 100;
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText('100 VUV');
+  expect(screen.queryByText('Insufficient balance')).toBeNull();
+});
+
 it('shows why a coupon is rejected and orders without it', async () => {
   const { state, server } = await openCheckout();
   state.couponError = { code: 'COUPON_MIN_SUBTOTAL', minSubtotal: 1000 };

@@ -45,10 +45,14 @@ export function useCheckout(orderInput: OrderInput | null): Checkout {
   const quote = quoteQuery.isSuccess && !quoteQuery.isPlaceholderData ? quoteQuery.data : undefined;
   const previousQuote = quoteQuery.isPlaceholderData && isQuoting ? quoteQuery.data : undefined;
   const displayedQuote = quote ?? previousQuote;
-  const paymentIssue =
-    displayedQuote && wallet ? findPaymentIssue(paymentMethod, displayedQuote.total, wallet) : null;
 
   const { sendRequest, isPending, isBlocked, failure, clearFailure } = useAttempt('order');
+  // The order's own debit can reach the wallet before its response reaches the app.
+  const paymentIssue =
+    displayedQuote && wallet && !isPending
+      ? findPaymentIssue(paymentMethod, displayedQuote.total, wallet)
+      : null;
+
   const requestHash = hashKey([input, paymentMethod]);
   useEffect(clearFailure, [clearFailure, requestHash, paymentIssue?.code]);
 
