@@ -53,7 +53,7 @@ test('check 7: a coupon that expired yesterday shows "Coupon expired" and gives 
   await clickButton(page, 'Apply');
   await expect(page.getByText('Coupon expired')).toBeVisible();
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
   await clickButton(page, 'Confirm Standard, 1,020 VUV');
   await expect.poll(() => customer.orders).toMatchObject([{ discount: 0, total: 1020 }]);
 });

@@ -111,7 +111,7 @@ describe('recovery', () => {
   it('refreshes once, rejoins and shows the current status after reconnecting with an expired token', async () => {
     const { order, server } = await trackOrder();
     const socket = getSocket();
-    socket.close();
+    await runAndSettle(() => socket.close());
     socket.emit.mockClear();
     expect(useConnectionStore.getState().isSocketConnected).toBe(false);
     server.routes[ORDER_ROUTE] = createOrder('on_trip');
