@@ -53,7 +53,7 @@ test('formats numbers with the separators of each language', () => {
   expect(LANGUAGES.map((language) => formatVatu(1020, language))).toEqual([
     '1,020 VUV',
     '1,020 VUV',
-    '1\u202f020 VUV',
+    '1\u202f020\u00a0VUV',
     '1,020 VUV',
   ]);
   expect([formatNumber(-1234.5, 'en'), formatNumber(2.5, 'fr')]).toEqual(['−1,234.5', '2,5']);

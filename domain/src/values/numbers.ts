@@ -1,5 +1,6 @@
 import type { Language } from './language.ts';
 
+const NO_BREAK_SPACE = '\u00a0';
 const NARROW_NO_BREAK_SPACE = '\u202f';
 
 /** Rounds half up, ignoring binary floating-point error (2.55 becomes 2.6 at one decimal). */
@@ -22,5 +23,5 @@ export function formatNumber(value: number, language: Language): string {
 }
 
 export function formatVatu(amount: number, language: Language): string {
-  return `${formatNumber(amount, language)} VUV`;
+  return `${formatNumber(amount, language)}${language === 'fr' ? NO_BREAK_SPACE : ' '}VUV`;
 }
