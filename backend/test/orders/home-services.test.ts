@@ -8,7 +8,7 @@ import { AIRPORT } from '../support/test-map.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
-const operator = useAuditingOperator(server);
+useAuditingOperator(server);
 
 const SATURDAY = '2030-01-05';
 const getSaturdayTime = (time: string) => new Date(`${SATURDAY}T${time}:00+11:00`).toISOString();

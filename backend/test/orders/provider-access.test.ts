@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@wantaem/domain';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { OrderTransitionsService } from '../../src/orders/order-transitions.service.ts';
 import { createCustomer, createProvider } from '../support/actors.ts';
 import { createFoodInput, createItem, createLine, createRestaurant } from '../support/catalog.ts';
@@ -38,9 +38,10 @@ test("returns 404 to a driver who declines another driver's completed ride", asy
 test('refuses to accept an overdue order that the deadline job has not reached', async () => {
   const { id } = await placeOrder(await createCustomer(server));
   const driver = await createProvider(server, { type: 'driver' });
-  using _job = vi
+  const enforceDeadline = vi
     .spyOn(server.app.get(OrderTransitionsService), 'enforceDeadline')
     .mockResolvedValue();
+  onTestFinished(() => enforceDeadline.mockRestore());
   server.clock.advanceTime(6 * MINUTE_MS);
   await expect(driver.post(`/provider/orders/${id}/accept`)).rejects.toMatchObject({
     code: 'INVALID_TRANSITION',

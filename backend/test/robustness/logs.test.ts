@@ -27,14 +27,14 @@ function listTexts(value: unknown): string[] {
   return Object.values(value ?? {}).flatMap(listTexts);
 }
 
-async function runWithoutDatabase(sendSample: () => Promise<unknown>) {
+function runWithoutDatabase(sendSample: () => Promise<unknown>) {
   // Otherwise the guard would refuse the request before the route's own queries fail.
-  using _isStale = vi.spyOn(server.app.get(RevocationsService), 'isStale').mockReturnValue(false);
-  using _connect = vi.spyOn(pg.Pool.prototype, 'connect').mockImplementation((callback) => {
+  vi.spyOn(server.app.get(RevocationsService), 'isStale').mockReturnValue(false);
+  vi.spyOn(pg.Pool.prototype, 'connect').mockImplementation((callback) => {
     const error = new Error('Connection terminated unexpectedly');
     return callback ? callback(error) : Promise.reject(error);
   });
-  return await sendSample();
+  return sendSample().finally(() => vi.restoreAllMocks());
 }
 
 test.each(selectRoutes())(
