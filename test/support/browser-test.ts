@@ -1,3 +1,5 @@
+/* eslint no-empty-pattern: ["error", { "allowObjectPatternsAsParameters": true }] --
+   Vitest reads the dependencies of a fixture from its destructured parameter. */
 import { STORAGE_KEYS, type DeviceSettings } from '@wantaem/dev';
 import type { AuthTokens, Language } from '@wantaem/domain';
 import type { BrowserContextOptions, Page } from 'playwright-core';
