@@ -53,5 +53,5 @@ it('formats numbers with the separators of the language', () => {
   const french = createFormatter('fr');
   expect([1080, -200, 0].map(english.formatSignedNumber)).toEqual(['+1,080', '−200', '0']);
   expect(french.formatVatu(1020)).toMatch(/^1\u202f020\sVUV$/);
-  expect(french.formatDistance(5.55)).toBe('5,6 km');
+  expect(french.formatDistance(5.55)).toBe('5,6\u00a0km');
 });

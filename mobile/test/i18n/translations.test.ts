@@ -48,6 +48,11 @@ it('has no Tok Pisin forms in Bislama', () => {
   expect([...getStrings('bi')].filter(([, text]) => tokPisinPattern.test(text))).toEqual([]);
 });
 
+it('uses no-break spaces and the typographic apostrophe in French', () => {
+  const typographyErrorPattern = /[^\u00a0][?!:;%»]|«[^\u00a0]|'/;
+  expect([...getStrings('fr')].filter(([, text]) => typographyErrorPattern.test(text))).toEqual([]);
+});
+
 it('has a message for every API and input error code', () => {
   const keys = [
     ...Object.keys(API_ERRORS).map((code) => `errors.api.${code}`),

@@ -11,8 +11,8 @@ const DEFAULT_RADIUS_KM = 0.3;
 
 const DEFINITIONS = {
   town: { prominence: 10, keywords: 'town taon ville 市区', radiusKm: 5 },
-  village: { prominence: 3, keywords: 'village vilej 村庄', radiusKm: 1.5 },
-  hamlet: { prominence: 2, keywords: 'village vilej 村庄', radiusKm: 0.8 },
+  village: { prominence: 3, keywords: 'village vilij vilej 村庄', radiusKm: 1.5 },
+  hamlet: { prominence: 2, keywords: 'village vilij vilej 村庄', radiusKm: 0.8 },
   street: { prominence: 1, keywords: 'street road rod rue 街道', radiusKm: 3 },
   airport: { prominence: 10, keywords: 'airport terminal eapot epot aéroport 机场', radiusKm: 2 },
   wharf: { prominence: 2, keywords: 'wharf ferry waf quai 码头' },
@@ -23,7 +23,7 @@ const DEFINITIONS = {
   clinic: { prominence: 1, keywords: 'clinic doctor klinik dokta clinique médecin 诊所' },
   pharmacy: { prominence: 1, keywords: 'pharmacy chemist famasi pharmacie 药店' },
   hotel: { prominence: 2, keywords: 'hotel resort risot 酒店' },
-  restaurant: { prominence: 1, keywords: 'restaurant restoron 餐厅' },
+  restaurant: { prominence: 1, keywords: 'restaurant restoran restoron 餐厅' },
   cafe: { prominence: 1, keywords: 'cafe coffee kofi 咖啡馆' },
   bar: { prominence: 1, keywords: 'bar pub 酒吧' },
   bank: { prominence: 1, keywords: 'bank atm bang banque 银行' },

@@ -56,7 +56,7 @@ export const BISLAMA_TEXTS: NotificationTexts = {
     in_progress: ['Wok i stat', '{provider} i statem wok finis.'],
     completed: {
       default: ['Oda i kamtru finis', 'Oda {order} i kamtru finis. Risit blong yu i redi.'],
-      taxi: ['Yu kamtru finis', 'Tangkiu blong travel wetem mifala. Risit blong yu i redi.'],
+      taxi: ['Yu kamtru finis', 'Tangkiu from we yu travel wetem mifala. Risit blong yu i redi.'],
       food: ['Kakae i kamtru finis', 'Kakae gud. Risit blong yu i redi.'],
       parcel: ['Pasel i kamtru finis', 'Oli kasem pasel {order} finis.'],
       service: ['Wok i finis', '{provider} i finisim wok. Risit blong yu i redi.'],
@@ -82,11 +82,11 @@ export const BISLAMA_TEXTS: NotificationTexts = {
     expired: {
       default: [
         'Taem blong oda i pas',
-        'Oli no akseptem oda {order} long taem. Yu no lusum eni mane.',
+        'Oli no akseptem oda {order} long stret taem. Yu no lusum eni mane.',
       ],
       taxi: [
         'Mifala i no faenem wan draeva',
-        'Evri draeva i bisi. Yu no lusum eni mane, mo yu save traem bakegen.',
+        'Evri draeva oli bisi. Yu no lusum eni mane, mo yu save traem bakegen.',
       ],
       parcel: [
         'Mifala i no faenem wan draeva',
@@ -94,7 +94,7 @@ export const BISLAMA_TEXTS: NotificationTexts = {
       ],
       service: [
         'Taem blong buking i pas',
-        'Oli no akseptem buking {order} long taem. Yu no lusum eni mane.',
+        'Oli no akseptem buking {order} long stret taem. Yu no lusum eni mane.',
       ],
     },
   },
@@ -106,7 +106,7 @@ export const BISLAMA_TEXTS: NotificationTexts = {
     ],
     payment_timeout: [
       'Mifala i kanselem oda',
-      'Ful pemen blong oda {order} i no kamtru long taem. Eni mane we mifala i kasem bae i go long walet blong yu.',
+      'Ful pemen blong oda {order} i no kamtru long stret taem. Eni mane we mifala i kasem bae i go long walet blong yu.',
     ],
     transfer_rejected: [
       'Mifala i kanselem oda',
@@ -132,7 +132,7 @@ export const BISLAMA_TEXTS: NotificationTexts = {
   returns: {
     approved: [
       'Yu save givimbak ol samting',
-      'Mifala i agri blong tekembak ol samting long oda {order}. Bae mane i kambak long walet blong yu.',
+      'Mifala i agri blong tekembak ol samting long oda {order}. Bae mane i kambak long walet blong yu taem stoa i kasem olgeta.',
     ],
     rejected: [
       'Yu no save givimbak ol samting',
@@ -163,7 +163,7 @@ export const BISLAMA_TEXTS: NotificationTexts = {
   ],
   transferPartial: [
     'Haf blong transfea i kamtru',
-    'Sendem {amount} moa wetem semfala refrens namba blong statem oda blong yu.',
+    'Sendem {amount} moa wetem sem refrens namba blong statem oda blong yu.',
   ],
   transferRejected: [
     'Mifala i no konfemem transfea',

@@ -108,7 +108,7 @@ export const ENGLISH_TEXTS: NotificationTexts = {
   returns: {
     approved: [
       'Return approved',
-      'We approved your return from order {order}. The refund will go to your wallet.',
+      'We approved your return from order {order}. The refund goes to your wallet once the shop has the items back.',
     ],
     rejected: [
       'Return declined',

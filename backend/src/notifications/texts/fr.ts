@@ -123,7 +123,7 @@ export const FRENCH_TEXTS: NotificationTexts = {
   returns: {
     approved: [
       'Retour accepté',
-      'Votre retour pour la commande {order} est accepté. Le remboursement sera versé dans votre portefeuille.',
+      'Votre retour pour la commande {order} est accepté. Le remboursement sera versé dans votre portefeuille dès que la boutique aura reçu les articles.',
     ],
     rejected: [
       'Retour refusé',
