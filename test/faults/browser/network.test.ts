@@ -56,13 +56,21 @@ test('books and tracks one ride with 3 s of latency, dropped responses and dropp
   const arrivingOrder = await advanceOrder(driver, order, 'driver_arriving');
   await expectHeading(page, 'Your driver is arriving');
   await expect.poll(() => network.droppedResponseCount).toBeGreaterThan(3);
-  await driver.post(`/provider/orders/${order.id}/pings`, {
-    lat: -17.735,
-    lng: 168.312,
-    heading: 180,
-    at: new Date(),
-  });
-  await expect(page.getByTestId('map-marker-taxi')).toBeVisible();
+  // A failed request makes the app reconnect, and a position sent meanwhile is not replayed.
+  await expect
+    .poll(
+      async () => {
+        await driver.post(`/provider/orders/${order.id}/pings`, {
+          lat: -17.735,
+          lng: 168.312,
+          heading: 180,
+          at: new Date(),
+        });
+        return page.getByTestId('map-marker-taxi').count();
+      },
+      { interval: 2000, timeout: 60_000 },
+    )
+    .toBeGreaterThan(0);
 
   network.droppedResponsePattern = null;
   const startedOrder = await advanceOrder(driver, arrivingOrder, 'on_trip');
