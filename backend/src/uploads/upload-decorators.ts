@@ -35,6 +35,6 @@ export function UploadedImage(): ParameterDecorator {
       validators: [new FileTypeValidator({ fileType: /^image\/(jpeg|png|webp)$/ })],
       exceptionFactory: () => new ApiError('INVALID_IMAGE'),
     }),
-    { transform: (file: Express.Multer.File) => file.buffer },
+    { transform: (file: { buffer: Buffer }) => file.buffer },
   );
 }
