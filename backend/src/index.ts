@@ -12,4 +12,3 @@ export { readGeofabrikLayer, type LayerFeature } from './geo/import/geofabrik-la
 export { storeMap } from './geo/import/store-map.ts';
 export type { LngLat, MapData, MapPlace, MapRoad, RoadClass } from './geo/map-data.ts';
 export { getRoadClass } from './geo/import/osm-classes.ts';
-export { ProvidersService } from './providers/providers.service.ts';

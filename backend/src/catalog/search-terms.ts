@@ -6,6 +6,8 @@ const MAX_WORD_LENGTH = 24;
 const MIN_TYPO_WORD_LENGTH = 4;
 /** A shorter misspelt word is the beginning of too many others. */
 const MIN_TYPO_PREFIX_LENGTH = 6;
+const MIN_STEM_LENGTH = 5;
+const MAX_SUFFIX_LENGTH = 3;
 
 /** Matches a document that has, for each entry, a term beginning with one of its prefixes. */
 export type SearchPattern = string[][];
@@ -21,6 +23,14 @@ function listDeletionVariants(word: string): string[] {
   const characters = [...word];
   if (characters.length < MIN_TYPO_WORD_LENGTH) return [word];
   return [word, ...characters.map((_, index) => characters.toSpliced(index, 1).join(''))];
+}
+
+/** Drops the ending in any language, so that "plumber" finds "Plumbing" and "dresses" "Dress". */
+function getStem(word: string): string {
+  const characters = [...word];
+  return characters
+    .slice(0, Math.max(MIN_STEM_LENGTH, characters.length - MAX_SUFFIX_LENGTH))
+    .join('');
 }
 
 /** A term is tagged as a title word (t), a description word (d) or a title word's variant (v). */
@@ -44,11 +54,11 @@ function createSearchPatterns(text: string): SearchPattern[] {
   return [
     words.map((word) => [`t:${word}`]),
     words.map((word) => [`t:${word}`, `d:${word}`]),
-    words.map((word) => [`t:${word}`, `d:${word}`, ...listTypoPrefixes(word)]),
+    words.map((word) => [`t:${getStem(word)}`, `d:${word}`, ...listTypoPrefixes(word)]),
   ];
 }
 
-/** Tries titles, then descriptions too, then one typo per word, until something matches. */
+/** Tries titles, then descriptions too, then a typo or another ending, until one matches. */
 export async function findBestMatches<Match>(
   text: string,
   findMatches: (pattern: SearchPattern) => Promise<Match[]>,

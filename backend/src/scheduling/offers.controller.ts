@@ -1,15 +1,15 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import {
+  catalogQuerySchema,
   nameSchema,
-  serviceOfferQuerySchema,
   serviceOfferSchema,
   slotDayQuerySchema,
   slotDaySchema,
   slotQuerySchema,
   slotSchema,
+  type CatalogQuery,
   type Page,
   type ServiceOffer,
-  type ServiceOfferQuery,
   type Slot,
   type SlotDay,
   type SlotDayQuery,
@@ -31,7 +31,7 @@ export class OffersController {
   @Get()
   @ReturnsPage(serviceOfferSchema)
   listOffers(
-    @Query({ schema: serviceOfferQuerySchema }) query: ServiceOfferQuery,
+    @Query({ schema: catalogQuerySchema }) query: CatalogQuery,
   ): Promise<Page<ServiceOffer>> {
     return this.offers.listOffers(query);
   }

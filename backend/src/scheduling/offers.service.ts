@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import {
   LIMITS,
+  type CatalogQuery,
   type Page,
   type PageQuery,
   type ServiceOffer,
-  type ServiceOfferQuery,
 } from '@wantaem/domain';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { createSearchTerms, findBestMatches, matchesPattern } from '../catalog/search-terms.ts';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds } from '../common/pagination.ts';
 import { Database, type Executor } from '../database/database.ts';
@@ -38,12 +39,14 @@ export function mapOffer({
 export class OffersService {
   constructor(private readonly database: Database) {}
 
-  listOffers(query: ServiceOfferQuery): Promise<Page<ServiceOffer>> {
+  async listOffers(query: CatalogQuery): Promise<Page<ServiceOffer>> {
+    const { q, category } = query;
+    const condition = and(
+      isListedOffer,
+      category ? eq(categoryKey, sql`lower(${category})`) : undefined,
+    );
     return this.selectPage(
-      and(
-        isListedOffer,
-        query.category ? eq(categoryKey, sql`lower(${query.category})`) : undefined,
-      ),
+      q ? inArray(serviceOffers.id, await this.findMatchingIds(q, condition)) : condition,
       query,
     );
   }
@@ -72,6 +75,27 @@ export class OffersService {
       .innerJoin(providers, eq(providers.id, serviceOffers.providerId))
       .where(and(eq(serviceOffers.id, id), eq(serviceOffers.active, true)));
     return requireRow(rows, 'Offer');
+  }
+
+  /** Offers number in the hundreds at most, so they are matched in memory, without an index. */
+  private async findMatchingIds(text: string, condition: SQL | undefined): Promise<string[]> {
+    const rows = await this.database.orm
+      .select({
+        id: serviceOffers.id,
+        title: sql<string>`concat_ws(' ', ${serviceOffers.name}, ${serviceOffers.category}, ${providers.name})`,
+        description: serviceOffers.description,
+      })
+      .from(serviceOffers)
+      .innerJoin(providers, eq(providers.id, serviceOffers.providerId))
+      .where(condition);
+    const entries = rows.map(({ id, title, description }) => ({
+      id,
+      terms: createSearchTerms(title, description),
+    }));
+    const matches = await findBestMatches(text, (pattern) =>
+      Promise.resolve(entries.filter(({ terms }) => matchesPattern(terms, pattern))),
+    );
+    return matches.map(({ id }) => id);
   }
 
   private async selectPage(

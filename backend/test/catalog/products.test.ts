@@ -97,13 +97,19 @@ describe('provider routes', () => {
     })
       .png()
       .toBuffer();
-    for (const path of [`/provider/items/${id}/image`, '/provider/me/image']) {
+    for (const [path, large] of [
+      [`/provider/items/${id}/image`, [900, 600]],
+      ['/provider/me/image', [840, 350]],
+    ] as const) {
       const previous = await merchant.put(path, createFileForm(upload));
       const { imageUrl } = await merchant.put(path, createFileForm(upload));
-      const { body, headers } = await server.anonymous.request('GET', `${imageUrl}?size=small`);
       expect(imageUrl).not.toBe(previous.imageUrl);
-      expect(headers.get('Cache-Control')).toContain('immutable');
-      expect(await sharp(body).metadata()).toMatchObject({ format: 'webp', width: 240 });
+      const expectedSizes = { small: [176, 176], medium: [480, 320], large };
+      for (const [size, [width, height]] of Object.entries(expectedSizes)) {
+        const { body, headers } = await server.anonymous.request('GET', `${imageUrl}?size=${size}`);
+        expect(headers.get('Cache-Control')).toContain('immutable');
+        expect(await sharp(body).metadata()).toMatchObject({ format: 'webp', width, height });
+      }
     }
   });
 });

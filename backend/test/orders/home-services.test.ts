@@ -67,6 +67,21 @@ test('lists active offers by category, in any case', async () => {
   expect((await customer.get('/services/categories')).items).toEqual(['Cleaning', 'Plumbing']);
 });
 
+test('searches offers by name, category, professional and description', async () => {
+  const { professional, customer, createOffer } = await createScenario({ name: 'Sanma Roofers' });
+  const input = { name: 'Gutter repair', category: 'Carpentry', description: 'After a cyclone' };
+  await createOffer(input);
+  await professional.patch(`/provider/offers/${(await createOffer(input)).id}`, { active: false });
+  const searchNames = async (query: string) =>
+    (await customer.get(`/services?${query}`)).items.map(({ name }) => name);
+
+  for (const q of ['GUTT', 'guttre', 'carpenter', 'cyclone', 'sanma+repair']) {
+    expect(await searchNames(`q=${q}`)).toEqual(['Gutter repair']);
+  }
+  expect(await searchNames('q=sanma&category=cleaning')).toEqual(['House cleaning']);
+  expect(await searchNames('q=piano')).toEqual([]);
+});
+
 test('prices by the hour and offers only starts at which the whole booking fits', async () => {
   const { bookSlot, listFreeStarts } = await createScenario();
   expect(await bookSlot('11:00')).toMatchObject({ total: 1800, slotEnd: getSaturdayTime('13:00') });

@@ -5,7 +5,7 @@ import { ISLAND_RESTAURANTS } from './data/island-restaurants.ts';
 import { MERCHANTS } from './data/merchants.ts';
 import { PROFESSIONALS } from './data/professionals.ts';
 import type { MerchantSeed, ProfessionalSeed, RestaurantSeed } from './data/types.ts';
-import { composeCover, composeTile, TILE_SIDES, type Tint } from './images.ts';
+import { composeCover, composeTile, type TileLayout, type Tint } from './images.ts';
 import { seedProvider } from './providers.ts';
 import type { SeedContext } from './seed-context.ts';
 
@@ -19,11 +19,15 @@ interface Listing {
 }
 
 /** Creates the listings in order, because the API lists them by creation. */
-async function createListings(path: string, listings: Listing[], tileSide: number): Promise<void> {
+async function createListings(
+  path: string,
+  listings: Listing[],
+  layout: TileLayout,
+): Promise<void> {
   for (const { provider, input, emoji, tint } of listings) {
     const [{ id }, image] = await Promise.all([
       provider.post<{ id: string }>(path, input),
-      composeTile(emoji, tint, tileSide),
+      composeTile(emoji, tint, layout),
     ]);
     await provider.putImage(`${path}/${id}/image`, image);
   }
@@ -46,7 +50,7 @@ async function seedRestaurant(context: SeedContext, restaurant: RestaurantSeed):
       return { provider, emoji, tint, input: { name, price, description, category, optionGroups } };
     }),
   );
-  await createListings('/provider/items', listings, TILE_SIDES.thumbnail);
+  await createListings('/provider/items', listings, 'thumbnail');
 }
 
 async function seedProviderWithLogo(
@@ -55,7 +59,7 @@ async function seedProviderWithLogo(
   seed: MerchantSeed | ProfessionalSeed,
 ): Promise<ApiClient> {
   const provider = await seedProvider(context, type, seed);
-  const logo = await composeTile(seed.emoji, seed.tint, TILE_SIDES.thumbnail);
+  const logo = await composeTile(seed.emoji, seed.tint, 'thumbnail');
   await provider.putImage('/provider/me/image', logo);
   return provider;
 }
@@ -77,7 +81,7 @@ async function seedShop(context: SeedContext): Promise<void> {
     tint: PRODUCT_TINTS[index % PRODUCT_TINTS.length] ?? listing.tint,
   }));
   // The shop shows the newest product first.
-  await createListings('/provider/items', listings.reverse(), TILE_SIDES.product);
+  await createListings('/provider/items', listings.reverse(), 'product');
 }
 
 async function seedHomeServices(context: SeedContext): Promise<void> {
@@ -94,7 +98,7 @@ async function seedHomeServices(context: SeedContext): Promise<void> {
     }),
   );
   const listings = interleaveListings(listingsByProfessional);
-  await createListings('/provider/offers', listings.reverse(), TILE_SIDES.product);
+  await createListings('/provider/offers', listings.reverse(), 'product');
 }
 
 export async function seedCatalog(context: SeedContext): Promise<void> {

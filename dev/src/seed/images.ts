@@ -15,8 +15,15 @@ export const TINTS = {
 } as const;
 export type Tint = keyof typeof TINTS;
 
-/** The illustrations are 256 px wide and are not scaled, so the tile's side sets their margin. */
-export const TILE_SIDES = { thumbnail: 384, product: 480 } as const;
+/**
+ * In pixels. Each is no larger than the largest size that the app requests for it, because
+ * encoding is most of the seed's cost. The illustrations' own size is 256.
+ */
+const TILE_LAYOUTS = {
+  thumbnail: { illustrationSize: 120, margin: 28 },
+  product: { illustrationSize: 256, margin: 112 },
+} as const;
+export type TileLayout = keyof typeof TILE_LAYOUTS;
 
 const LOGO_URL = new URL('../../../mobile/assets/logo.svg', import.meta.url);
 const { resolve: resolveModule } = createRequire(import.meta.url);
@@ -31,11 +38,15 @@ function encodeJpeg(image: Sharp): Promise<Buffer> {
   return image.jpeg({ quality: 96, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer();
 }
 
-export function composeTile(emoji: string, tint: Tint, side: number): Promise<Buffer> {
-  const tile = sharp({
-    create: { width: side, height: side, channels: 3, background: TINTS[tint] },
-  });
-  return encodeJpeg(tile.composite([{ input: resolveIllustration(emoji) }]));
+export function composeTile(emoji: string, tint: Tint, layout: TileLayout): Promise<Buffer> {
+  const { illustrationSize, margin } = TILE_LAYOUTS[layout];
+  const background = TINTS[tint];
+  return encodeJpeg(
+    sharp(resolveIllustration(emoji))
+      .flatten({ background })
+      .resize(illustrationSize)
+      .extend({ top: margin, right: margin, bottom: margin, left: margin, background }),
+  );
 }
 
 async function createOverlay(

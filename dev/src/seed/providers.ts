@@ -1,4 +1,4 @@
-import { Database, ProvidersService } from '@wantaem/backend';
+import { Database } from '@wantaem/backend';
 import type { Provider, ProviderType } from '@wantaem/domain';
 import type { ApiClient } from '../simulator/api-client.ts';
 import type { ProviderSeed } from './data/types.ts';
@@ -6,19 +6,18 @@ import type { SeedContext } from './seed-context.ts';
 
 const PROVIDER_PHONE = '+6785550150';
 
-/** Through the service, because the API would require a completed order for each rating. */
-async function addRatings(
+/** In SQL, because the API would require a completed order for each rating. */
+async function setRating(
   { backend: { app } }: SeedContext,
   providerId: string,
   [average, count]: ProviderSeed['rating'],
 ): Promise<void> {
-  const providers = app.get(ProvidersService);
-  await app.get(Database).runTransaction(async (transaction) => {
-    for (let index = 0; index < count; index++) {
-      const stars = Math.round(average * (index + 1)) - Math.round(average * index);
-      await providers.addRating(transaction, providerId, stars);
-    }
-  });
+  const { pool } = app.get(Database);
+  await pool.query('UPDATE providers SET rating_sum = $2, rating_count = $3 WHERE id = $1', [
+    providerId,
+    Math.round(average * count),
+    count,
+  ]);
 }
 
 /** Creates an open provider and returns its API client. */
@@ -33,6 +32,6 @@ export async function seedProvider(
     isOpen: true,
     phone: PROVIDER_PHONE,
   });
-  await addRatings(context, id, rating);
+  await setRating(context, id, rating);
   return context.connectProvider(id);
 }

@@ -15,8 +15,6 @@ import { providerSchema, providerSummarySchema } from './providers.ts';
 export const imageSizeSchema = z.enum(['small', 'medium', 'large']);
 export type ImageSize = z.infer<typeof imageSizeSchema>;
 
-export const IMAGE_WIDTHS: Record<ImageSize, number> = { small: 240, medium: 480, large: 900 };
-
 function hasUniqueNames(entries: readonly { name: string }[]): boolean {
   return new Set(entries.map(({ name }) => name)).size === entries.length;
 }

@@ -6,10 +6,8 @@ import {
   descriptionSchema,
   idSchema,
   nameSchema,
-  searchTextSchema,
   timestampSchema,
 } from './fields.ts';
-import { pageQuerySchema } from './pagination.ts';
 import { providerSummarySchema } from './providers.ts';
 
 export const serviceHoursSchema = z.number().min(0.5).max(LIMITS.serviceHours).multipleOf(0.5);
@@ -38,11 +36,6 @@ export const serviceOfferSchema = serviceOfferInputSchema.required().extend({
   professional: providerSummarySchema,
 });
 export type ServiceOffer = z.infer<typeof serviceOfferSchema>;
-
-export const serviceOfferQuerySchema = pageQuerySchema.extend({
-  category: searchTextSchema.optional(),
-});
-export type ServiceOfferQuery = z.infer<typeof serviceOfferQuerySchema>;
 
 export const slotQuerySchema = z.object({
   date: dateSchema,

@@ -3,13 +3,16 @@ import {
   useQuery,
   type InfiniteData,
   type QueryClient,
+  type QueryFunctionContext,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@wantaem/domain';
 import { useIsOffline } from '../stores/connectionStore';
+import type { ApiClient } from './apiClient';
 import { useApi } from './ApiContext';
 import { hasErrorCode } from './apiError';
+import { refreshQueries } from './queryClient';
 
 /** Keeps results on screen while the next load. Offline, they would pass for the new filter's. */
 export function usePreviousResults(): typeof keepPreviousData | undefined {
@@ -37,8 +40,21 @@ export function findListedItem<Item extends { id: string }>(
     .find(({ id }) => id === itemId);
 }
 
-/** Null replaces a cached item that was withdrawn, which an error would leave on screen. */
-export function convertNotFoundToNull(error: unknown): null {
-  if (hasErrorCode(error, 'NOT_FOUND')) return null;
-  throw error;
+/**
+ * Returns null for a withdrawn item, because an error would leave the cached one on screen.
+ * The lists under `listKey` may still show the item, so they are refetched.
+ */
+export async function fetchListedItem<Item>(
+  api: ApiClient,
+  path: string,
+  listKey: QueryKey,
+  { client, signal }: Pick<QueryFunctionContext, 'client' | 'signal'>,
+): Promise<Item | null> {
+  try {
+    return await api.get<Item>(path, { signal });
+  } catch (error) {
+    if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
+    refreshQueries(client, listKey);
+    return null;
+  }
 }

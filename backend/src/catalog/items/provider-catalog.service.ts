@@ -76,7 +76,7 @@ export class ProviderCatalogService {
   }
 
   async replaceCoverImage(providerId: string, upload: Buffer): Promise<Provider> {
-    const image = await encodeImage(upload);
+    const image = await encodeImage(upload, 'cover');
     return this.database.runTransaction(async (transaction) => {
       const rows = await transaction.orm
         .select({ imageId: providers.imageId })

@@ -19,7 +19,7 @@ import { useCallback } from 'react';
 import type { ApiClient } from '../apiClient';
 import { useApi } from '../ApiContext';
 import {
-  convertNotFoundToNull,
+  fetchListedItem,
   findListedItem,
   useNameListQuery,
   usePreviousResults,
@@ -86,8 +86,8 @@ export function useProductsQuery(
 function createProductOptions(api: ApiClient, productId: string) {
   return queryOptions({
     queryKey: queryKeys.products.detail(productId),
-    queryFn: ({ signal }) =>
-      api.get<Product>(`/products/${productId}`, { signal }).catch(convertNotFoundToNull),
+    queryFn: (context) =>
+      fetchListedItem<Product>(api, `/products/${productId}`, queryKeys.products.list({}), context),
   });
 }
 

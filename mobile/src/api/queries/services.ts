@@ -16,12 +16,12 @@ import {
 import { useCallback } from 'react';
 import { useApi } from '../ApiContext';
 import {
-  convertNotFoundToNull,
+  fetchListedItem,
   findListedItem,
   useNameListQuery,
   usePreviousResults,
 } from '../listQueries';
-import { POLL_INTERVAL_MS } from '../queryClient';
+import { POLL_INTERVAL_MS, refreshQueries } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
@@ -46,12 +46,14 @@ export function useOffersQuery(
 export function useOfferQuery(offerId: string): UseQueryResult<ServiceOffer | null> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const listKey = queryKeys.services.list({});
   return useQuery({
     queryKey: queryKeys.services.detail(offerId),
-    queryFn: ({ signal }) =>
-      api.get<ServiceOffer>(`/services/${offerId}`, { signal }).catch(convertNotFoundToNull),
-    initialData: () =>
-      findListedItem<ServiceOffer>(queryClient, queryKeys.services.list({}), offerId),
+    queryFn: (context) =>
+      fetchListedItem<ServiceOffer>(api, `/services/${offerId}`, listKey, context),
+    // Each step of a booking shows the price, and so starts by checking it.
+    staleTime: 0,
+    initialData: () => findListedItem<ServiceOffer>(queryClient, listKey, offerId),
     initialDataUpdatedAt: 0,
   });
 }
@@ -88,11 +90,11 @@ export function useSlotsQuery(
   });
 }
 
-/** Discards the loaded availability and refetches it. */
-export function useSlotsReset(): () => void {
+/** Refetches the offer, and discards and refetches its availability. */
+export function useOfferReset(offerId: string): () => void {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => void queryClient.resetQueries({ queryKey: queryKeys.slots.all }),
-    [queryClient],
-  );
+  return useCallback(() => {
+    refreshQueries(queryClient, queryKeys.services.detail(offerId));
+    void queryClient.resetQueries({ queryKey: queryKeys.slots.all });
+  }, [queryClient, offerId]);
 }

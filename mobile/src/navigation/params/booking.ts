@@ -8,6 +8,6 @@ export type BookingParamList = {
   ParcelCheckout: { input: OrderInputOf<'parcel'> };
   Services: undefined;
   ServiceDetail: { offerId: string };
-  SlotPicker: { offer: ServiceOffer };
+  SlotPicker: { offerId: string };
   ServiceCheckout: { offer: ServiceOffer; slotStart: string; hours: number };
 };

@@ -35,7 +35,7 @@ export function useParcelTrip(template?: ParcelTemplate): ParcelTrip {
   const currentAddress = useCurrentAddress();
   const [selectedPickup, setPickup] = useState<SelectedAddress | null>(template?.pickup ?? null);
   const [dropoff, setDropoff] = useState<SelectedAddress | null>(template?.dropoff ?? null);
-  const [selectedScope, setScope] = useState<Parcel['scope']>('local');
+  const [selectedScope, setScope] = useState<Parcel['scope']>(template?.parcel?.scope ?? 'local');
   const pickup = selectedPickup ?? currentAddress;
   const hasIdenticalStops = areStopsIdentical(pickup, dropoff);
   const routeQuery = useRouteQuery(pickup, hasIdenticalStops ? null : dropoff);

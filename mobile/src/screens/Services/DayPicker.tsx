@@ -1,10 +1,14 @@
 import type { SlotDay } from '@wantaem/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SectionHeading, Text, TouchableCard } from '../../components';
 import { useFormat } from '../../i18n';
 import { radii, spacing } from '../../theme';
+
+const DAY_WIDTH = 62;
+/** The days before the selected one that stay in view when the row first scrolls to it. */
+const LEADING_WIDTH = spacing.lg + 3 * (DAY_WIDTH + spacing.sm);
 
 interface DayPickerProps {
   days: SlotDay[];
@@ -15,11 +19,13 @@ interface DayPickerProps {
 export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
+  const scrollRef = useRef<ScrollView>(null);
   const month = formatPattern(selectedDate, 'MMMM');
   return (
     <>
       <SectionHeading title={month.charAt(0).toUpperCase() + month.slice(1)} />
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="radiogroup"
         aria-label={t('services.day')}
@@ -34,6 +40,13 @@ export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): Rea
             isSelected={date === selectedDate}
             isDisabled={!isAvailable}
             onPress={() => onSelect(date)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (date !== selectedDate) return;
+              scrollRef.current?.scrollTo({
+                x: Math.max(0, layout.x - LEADING_WIDTH),
+                animated: false,
+              });
+            }}
             style={[styles.day, !isAvailable && styles.unavailable]}
           >
             <Text variant="caption">{formatPattern(date, 'ddd')}</Text>
@@ -48,6 +61,12 @@ export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): Rea
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  day: { minWidth: 62, alignItems: 'center', gap: 0, padding: 11, borderRadius: radii.control },
+  day: {
+    minWidth: DAY_WIDTH,
+    alignItems: 'center',
+    gap: 0,
+    padding: 11,
+    borderRadius: radii.control,
+  },
   unavailable: { opacity: 0.4 },
 });

@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
-import { useSlotsReset } from '../../api/queries/services';
+import { useOfferReset } from '../../api/queries/services';
 import { Card, joinDetails, ListRow, Screen, SERVICE_ICONS } from '../../components';
 import { DeliveryAddressRow, useDeliveryAddress } from '../../components/address';
 import {
@@ -31,13 +31,18 @@ export function ServiceCheckoutScreen({
   const quote = checkout.quote ?? checkout.previousQuote;
 
   // The picker below still holds the day and the hours, and explains what happened.
-  const resetSlots = useSlotsReset();
-  const isSlotUnavailable = hasErrorCode(checkout.error, 'SLOT_UNAVAILABLE');
+  const resetOffer = useOfferReset(offer.id);
+  const isUnavailable = hasErrorCode(
+    checkout.error,
+    'SLOT_UNAVAILABLE',
+    'PROVIDER_CLOSED',
+    'NOT_FOUND',
+  );
   useEffect(() => {
-    if (!isSlotUnavailable) return;
-    resetSlots();
-    navigation.popTo('SlotPicker', { offer });
-  }, [isSlotUnavailable, resetSlots, navigation, offer]);
+    if (!isUnavailable) return;
+    resetOffer();
+    navigation.popTo('SlotPicker', { offerId: offer.id });
+  }, [isUnavailable, resetOffer, navigation, offer.id]);
 
   return (
     <Screen

@@ -2,12 +2,13 @@ import { calculateServicePrice } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOfferQuery } from '../../api/queries/services';
-import { Button, EmptyState, QueryState, Screen } from '../../components';
+import { Button, Screen } from '../../components';
 import { useCategoryName } from '../../components/catalog';
 import { useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { useIsOffline } from '../../stores/connectionStore';
 import { OfferDetails } from './OfferDetails';
+import { OfferFallbackScreen } from './OfferFallbackScreen';
 
 export function ServiceDetailScreen({
   route,
@@ -19,36 +20,23 @@ export function ServiceDetailScreen({
   const isOffline = useIsOffline();
   const query = useOfferQuery(route.params.offerId);
   const offer = query.data;
+  if (!offer) return <OfferFallbackScreen query={query} />;
 
   return (
     <Screen
-      title={offer ? getCategoryName(offer.category) : t('services.title')}
+      title={getCategoryName(offer.category)}
       savedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
       footer={
-        offer && (
-          <Button
-            label={t('services.chooseTime')}
-            trailingText={formatVatu(calculateServicePrice(offer, offer.estimatedHours).subtotal)}
-            isDisabled={isOffline}
-            onPress={() => navigation.navigate('SlotPicker', { offer })}
-          />
-        )
+        <Button
+          label={t('services.chooseTime')}
+          trailingText={formatVatu(calculateServicePrice(offer, offer.estimatedHours).subtotal)}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('SlotPicker', { offerId: offer.id })}
+        />
       }
     >
-      <QueryState query={query}>
-        {() =>
-          offer ? (
-            <OfferDetails offer={offer} />
-          ) : (
-            <EmptyState
-              illustration="tools"
-              title={t('services.withdrawn')}
-              action={{ label: t('services.browse'), onPress: () => navigation.popTo('Services') }}
-            />
-          )
-        }
-      </QueryState>
+      <OfferDetails offer={offer} />
     </Screen>
   );
 }

@@ -2,9 +2,18 @@ import { POLICY, type SlotDay } from '@wantaem/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, QueryState, SectionHeading, Text } from '../../components';
+import {
+  Banner,
+  EmptyState,
+  QueryState,
+  SectionHeading,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '../../components';
 import { useFormat } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { radii } from '../../theme';
 import { DayPicker } from './DayPicker';
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
 import type { SlotSelection } from './useSlotSelection';
@@ -12,19 +21,23 @@ import type { SlotSelection } from './useSlotSelection';
 interface SlotCalendarProps {
   days: SlotDay[];
   selection: SlotSelection;
+  canReduceHours: boolean;
 }
 
-export function SlotCalendar({ days, selection }: SlotCalendarProps): ReactElement {
+export function SlotCalendar({ days, selection, canReduceHours }: SlotCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const navigation = useAppNavigation();
-  const { date, slotStart, unavailableStart } = selection;
+  const { date, slotStart, unavailableStart, slotsQuery } = selection;
+  // A booked or past start stays in the list; one that would run past closing time does not.
+  const isTooLate = !slotsQuery.data?.some(({ start }) => start === unavailableStart);
 
   if (!date || !days.some((day) => day.isAvailable)) {
     return (
       <EmptyState
         illustration="calendar"
         title={t('services.noSlots', { days: POLICY.bookingHorizonDays })}
+        message={canReduceHours ? t('services.tryFewerHours') : undefined}
         action={{
           label: t('services.browse'),
           variant: 'secondary',
@@ -41,10 +54,12 @@ export function SlotCalendar({ days, selection }: SlotCalendarProps): ReactEleme
         <Banner
           tone="warning"
           icon={CalendarX}
-          message={t('services.slotUnavailable', { time: formatTime(unavailableStart) })}
+          message={t(isTooLate ? 'services.slotTooLate' : 'services.slotUnavailable', {
+            time: formatTime(unavailableStart),
+          })}
         />
       ) : null}
-      <QueryState query={selection.slotsQuery} skeleton={<SlotGridSkeleton />}>
+      <QueryState query={slotsQuery} skeleton={<SlotGridSkeleton />}>
         {(slots) =>
           slots.length > 0 ? (
             <SlotGrid slots={slots} selectedStart={slotStart} onSelect={selection.selectSlot} />
@@ -53,6 +68,19 @@ export function SlotCalendar({ days, selection }: SlotCalendarProps): ReactEleme
           )
         }
       </QueryState>
+    </>
+  );
+}
+
+export function SlotCalendarSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SkeletonGroup>
+        <Skeleton height={112} radius={radii.control} />
+      </SkeletonGroup>
+      <SectionHeading title={t('services.startTime')} detail={t('services.timeZone')} />
+      <SlotGridSkeleton />
     </>
   );
 }

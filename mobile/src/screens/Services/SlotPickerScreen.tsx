@@ -1,29 +1,44 @@
-import { calculateServicePrice, LIMITS } from '@wantaem/domain';
-import { useState, type ReactElement } from 'react';
+import { calculateServicePrice, LIMITS, type ServiceOffer } from '@wantaem/domain';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/apiError';
+import { useOfferQuery } from '../../api/queries/services';
 import { Button, Card, ListRow, QuantityStepper, QueryState, Screen, Text } from '../../components';
 import { DeliveryAddressRow, useDeliveryAddress } from '../../components/address';
 import { useFormat } from '../../i18n';
-import type { ScreenProps } from '../../navigation';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useIsOffline } from '../../stores/connectionStore';
 import { CancellationBanner } from './CancellationBanner';
+import { OfferFallbackScreen } from './OfferFallbackScreen';
 import { OfferSummary } from './OfferSummary';
-import { SlotCalendar } from './SlotCalendar';
-import { SlotGridSkeleton } from './SlotGrid';
+import { SlotCalendar, SlotCalendarSkeleton } from './SlotCalendar';
 import { useSlotSelection } from './useSlotSelection';
 
 const HOURS_STEP = 0.5;
 
-export function SlotPickerScreen({ route, navigation }: ScreenProps<'SlotPicker'>): ReactElement {
+export function SlotPickerScreen({ route }: ScreenProps<'SlotPicker'>): ReactElement {
+  const query = useOfferQuery(route.params.offerId);
+  if (!query.data) return <OfferFallbackScreen query={query} />;
+  return <SlotPicker offer={query.data} refetchOffer={query.refetch} />;
+}
+
+function SlotPicker({ offer, refetchOffer }: { offer: ServiceOffer; refetchOffer: () => unknown }) {
   const { t } = useTranslation();
   const { formatVatu } = useFormat();
-  const { offer } = route.params;
+  const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const address = useDeliveryAddress();
   const [hours, setHours] = useState(offer.estimatedHours);
   const selection = useSlotSelection(offer.id, hours);
-  const { slotStart, slotsQuery } = selection;
+  const { slotStart, daysQuery, slotsQuery } = selection;
   const { subtotal } = calculateServicePrice(offer, hours);
+  const isHourly = offer.priceType === 'hourly';
+  const minHours = Math.min(1, offer.estimatedHours);
+
+  const isWithdrawn = hasErrorCode(daysQuery.error ?? slotsQuery.error, 'NOT_FOUND');
+  useEffect(() => {
+    if (isWithdrawn) refetchOffer();
+  }, [isWithdrawn, refetchOffer]);
 
   return (
     <Screen
@@ -50,7 +65,7 @@ export function SlotPickerScreen({ route, navigation }: ScreenProps<'SlotPicker'
       <Card>
         <OfferSummary offer={offer} />
       </Card>
-      {offer.priceType === 'hourly' && (
+      {isHourly && (
         <Card padding="rows">
           <ListRow
             title={t('services.hours')}
@@ -59,7 +74,7 @@ export function SlotPickerScreen({ route, navigation }: ScreenProps<'SlotPicker'
                 label={t('services.hours')}
                 value={hours}
                 onChange={setHours}
-                min={Math.min(1, offer.estimatedHours)}
+                min={minHours}
                 max={LIMITS.serviceHours}
                 step={HOURS_STEP}
               />
@@ -67,8 +82,14 @@ export function SlotPickerScreen({ route, navigation }: ScreenProps<'SlotPicker'
           />
         </Card>
       )}
-      <QueryState query={selection.daysQuery} skeleton={<SlotGridSkeleton />}>
-        {(days) => <SlotCalendar days={days} selection={selection} />}
+      <QueryState query={daysQuery} skeleton={<SlotCalendarSkeleton />}>
+        {(days) => (
+          <SlotCalendar
+            days={days}
+            selection={selection}
+            canReduceHours={isHourly && hours > minHours}
+          />
+        )}
       </QueryState>
       <DeliveryAddressRow />
       {slotStart ? <CancellationBanner slotStart={slotStart} total={subtotal} /> : null}
