@@ -27,5 +27,7 @@ export const STORAGE_KEYS = {
 export interface DeviceSettings {
   isOffline: boolean;
   isPushDenied: boolean;
+  /** Draws a phone's status bar and insets outside the workbench too. Read at startup. */
+  hasSystemBars?: boolean;
   location: 'portVila' | 'abroad' | 'pending' | 'denied';
 }

@@ -17,6 +17,8 @@ export interface AppOptions extends BrowserContextOptions {
   device?: Partial<DeviceSettings>;
   /** Off by default, because streets are slow to draw without a GPU. Markers and routes still show. */
   hasMapTiles?: boolean;
+  /** Runs before the app loads, to observe or intercept its first requests. */
+  onPageCreated?: (page: Page) => unknown;
 }
 
 function createContextOptions(origin: string, options: AppOptions): BrowserContextOptions {
@@ -82,13 +84,14 @@ export function createBrowserTest<Server extends { appUrl: string; close(): Prom
         expect(pageErrors).toEqual([]);
       });
 
-      return async ({ hasMapTiles = false, ...options }: AppOptions = {}) => {
+      return async ({ hasMapTiles = false, onPageCreated, ...options }: AppOptions = {}) => {
         const context = await browser.newContext(createContextOptions(server.appUrl, options));
         if (!hasMapTiles)
           await context.route('**/*.pbf', (route) => route.fulfill({ status: 204 }));
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => pageErrors.push(error));
+        await onPageCreated?.(page);
         await page.goto(server.appUrl, { timeout: 120_000 });
         return page;
       };

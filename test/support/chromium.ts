@@ -20,6 +20,8 @@ export function launchChromium() {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      // Text then has the widths that it has on a phone.
+      '--font-render-hinting=none',
     ],
   });
 }

@@ -1,11 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../theme';
 import { Chip } from './Chip';
-
-/** Keeps part of the previous chip visible beside the selected one. */
-const SCROLL_MARGIN = 80;
 
 export interface SingleChoiceProps<Value> {
   /** The accessibility label of the group. */
@@ -23,13 +20,14 @@ export function ChipRow<Value extends string | number | null | undefined>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsRef = useRef(new Map<Value, number>());
+  const centersRef = useRef(new Map<Value, number>());
+  const { width } = useWindowDimensions();
   const animated = !useReducedMotion();
 
   useEffect(() => {
-    const x = Math.max(0, (offsetsRef.current.get(value) ?? 0) - SCROLL_MARGIN);
+    const x = Math.max(0, (centersRef.current.get(value) ?? 0) - width / 2);
     scrollRef.current?.scrollTo({ x, animated });
-  }, [value, animated]);
+  }, [value, width, animated]);
 
   return (
     <ScrollView
@@ -47,7 +45,9 @@ export function ChipRow<Value extends string | number | null | undefined>({
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
-          onLayout={(event) => offsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            centersRef.current.set(option.value, layout.x + layout.width / 2)
+          }
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -42,6 +42,12 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    // Leaves the back or menu button visible.
+    left: spacing.lg + sizes.roundButton + spacing.sm,
+    right: spacing.lg,
+    pointerEvents: 'none',
+  },
   toast: { minHeight: sizes.roundButton, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
 });

@@ -74,6 +74,9 @@ export function createMap(
     });
     // Without a filter, Chromium's software compositor blanks the mirror image of a sheet's footer.
     map.getCanvas().style.filter = 'blur(0)';
+    // Screenshots wait for this attribute.
+    map.on('render', () => container.toggleAttribute('data-idle', false));
+    map.on('idle', () => container.toggleAttribute('data-idle', true));
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     // Tiles fail whenever the browser is offline. The default, console.error, opens Expo's overlay.

@@ -62,5 +62,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
+import { Column } from '../layout';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
@@ -55,12 +57,14 @@ export function ConfirmSheet({
   );
   return (
     <Sheet isTitleHidden footer={footer} {...sheetProps}>
-      <Text role="heading" variant="headline">
-        {sheetProps.title}
-      </Text>
-      {message ? <Text color="textSecondary">{message}</Text> : null}
-      {children}
-      <ErrorBanner error={error} />
+      <Column style={{ paddingBottom: spacing.sm }}>
+        <Text role="heading" variant="headline">
+          {sheetProps.title}
+        </Text>
+        {message ? <Text color="textSecondary">{message}</Text> : null}
+        {children}
+        <ErrorBanner error={error} />
+      </Column>
     </Sheet>
   );
 }
