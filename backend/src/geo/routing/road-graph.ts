@@ -16,7 +16,11 @@ export type RoadSegment = Omit<MapRoad, 'island'>;
 
 export interface GraphNode extends Coordinates {
   index: number;
-  outgoing: Arc[];
+  outgoing: { target: GraphNode; leg: Leg }[];
+  // Set by `contractGraph`.
+  depth: number;
+  ascents: Shortcut[];
+  descents: Shortcut[];
 }
 
 export interface GraphEdge {
@@ -35,16 +39,23 @@ export interface Vertex extends Coordinates {
   offsetKm: number;
 }
 
-/** Travel between two vertices of one edge. */
-export interface Leg {
-  from: Vertex;
-  to: Vertex;
+interface Travel {
   distanceKm: number;
+  hours: number;
 }
 
-/** A leg that ends at the junction `target`. */
-export interface Arc extends Leg {
-  target: GraphNode;
+/** Travel between two vertices of one edge. */
+interface Leg extends Travel {
+  from: Vertex;
+  to: Vertex;
+}
+
+export type Path = Leg | (Travel & { parts: Path[] });
+
+/** A path to or from an ancestor in the contraction hierarchy. */
+export interface Shortcut {
+  ancestor: GraphNode;
+  path: Path;
 }
 
 export interface RoadGraph {
@@ -53,8 +64,16 @@ export interface RoadGraph {
   edges: GraphEdge[];
 }
 
+export const NO_PATH: Path = { distanceKm: Infinity, hours: Infinity, parts: [] };
+
 export function createLeg(from: Vertex, to: Vertex): Leg {
-  return { from, to, distanceKm: Math.abs(to.offsetKm - from.offsetKm) };
+  const distanceKm = Math.abs(to.offsetKm - from.offsetKm);
+  return { distanceKm, hours: distanceKm / from.edge.speedKmh, from, to };
+}
+
+export function joinPaths(first: Path, second: Path): Path {
+  const distanceKm = first.distanceKm + second.distanceKm;
+  return { distanceKm, hours: first.hours + second.hours, parts: [first, second] };
 }
 
 export function getEndpoints<Item>(items: readonly Item[]): [first: Item, last: Item] {
@@ -68,7 +87,15 @@ export function buildRoadGraph(segments: readonly RoadSegment[]): RoadGraph {
 
   function getNode({ lat, lng }: Coordinates): GraphNode {
     const key = `${lat},${lng}`;
-    const node = nodes.get(key) ?? { lat, lng, index: nodes.size, outgoing: [] };
+    const node = nodes.get(key) ?? {
+      lat,
+      lng,
+      index: nodes.size,
+      outgoing: [],
+      depth: 0,
+      ascents: [],
+      descents: [],
+    };
     nodes.set(key, node);
     return node;
   }
@@ -86,9 +113,8 @@ export function buildRoadGraph(segments: readonly RoadSegment[]): RoadGraph {
     });
 
     const [first, last] = getEndpoints(edge.vertices);
-    start.outgoing.push({ from: first, to: last, distanceKm: offsetKm, target: end });
-    if (!isOneWay)
-      end.outgoing.push({ from: last, to: first, distanceKm: offsetKm, target: start });
+    start.outgoing.push({ target: end, leg: createLeg(first, last) });
+    if (!isOneWay) end.outgoing.push({ target: start, leg: createLeg(last, first) });
     return edge;
   });
 

@@ -1,15 +1,9 @@
 import polylineCodec from '@googlemaps/polyline-codec';
-import {
-  calculateDistanceKm,
-  roundHalfUp,
-  sumBy,
-  type Coordinates,
-  type Route,
-} from '@wantaem/domain';
+import { calculateDistanceKm, roundHalfUp, type Coordinates, type Route } from '@wantaem/domain';
 import KDBush from 'kdbush';
 import { findMinimum } from '../find-minimum.ts';
-import { findComponentIds } from './components.ts';
-import { buildRoadGraph, type Leg, type RoadSegment, type Vertex } from './road-graph.ts';
+import { contractGraph } from './contraction-hierarchy.ts';
+import { buildRoadGraph, type Path, type RoadSegment, type Vertex } from './road-graph.ts';
 import { findShortestPath } from './shortest-path.ts';
 
 /** Small radii first keep a lookup in town cheap. A point beyond the last one has no route. */
@@ -19,28 +13,33 @@ const MIN_KM_PER_DEGREE = 104;
 
 export type RouteMeasurement = Omit<Route, 'polyline'>;
 
-function measureLegs(legs: readonly Leg[]): RouteMeasurement {
-  const distanceKm = sumBy(legs, (leg) => leg.distanceKm);
-  const hours = sumBy(legs, (leg) => leg.distanceKm / leg.from.edge.speedKmh);
+function measurePath({ distanceKm, hours }: Path): RouteMeasurement {
   return { distanceKm: roundHalfUp(distanceKm, 1), minutes: Math.max(1, roundHalfUp(hours * 60)) };
 }
 
-function listVertices({ from, to }: Leg): Vertex[] {
-  const { vertices } = from.edge;
-  return from.index <= to.index
-    ? vertices.slice(from.index, to.index + 1)
-    : vertices.slice(to.index, from.index + 1).reverse();
+function collectVertices(path: Path, vertices: Vertex[] = []): Vertex[] {
+  if ('parts' in path) {
+    for (const part of path.parts) collectVertices(part, vertices);
+    return vertices;
+  }
+  const { from, to } = path;
+  const legVertices =
+    from.index <= to.index
+      ? from.edge.vertices.slice(from.index, to.index + 1)
+      : from.edge.vertices.slice(to.index, from.index + 1).reverse();
+  // A leg begins where the previous one ended.
+  vertices.splice(-1, 1, ...legVertices);
+  return vertices;
 }
 
 /** Finds shortest routes on an immutable road network. */
 export class Router {
   private readonly vertices: Vertex[];
   private readonly vertexIndex: KDBush;
-  private readonly componentIds: Int32Array;
 
   constructor(segments: readonly RoadSegment[]) {
     const { nodes, edges } = buildRoadGraph(segments);
-    this.componentIds = findComponentIds(nodes);
+    contractGraph(nodes);
     this.vertices = edges.flatMap((edge) => edge.vertices);
     this.vertexIndex = new KDBush(this.vertices.length);
     for (const { lng, lat } of this.vertices) this.vertexIndex.add(lng, lat);
@@ -48,26 +47,19 @@ export class Router {
   }
 
   measureRoute(from: Coordinates, to: Coordinates): RouteMeasurement | null {
-    const legs = this.findLegs(from, to);
-    return legs && measureLegs(legs);
+    const path = this.findPath(from, to);
+    return path && measurePath(path);
   }
 
   findRoute(from: Coordinates, to: Coordinates): Route | null {
-    const legs = this.findLegs(from, to);
-    if (!legs) return null;
-    const path = legs.flatMap((leg, index) => listVertices(leg).slice(index === 0 ? 0 : 1));
-    return { ...measureLegs(legs), polyline: polylineCodec.encode(path) };
+    const path = this.findPath(from, to);
+    return path && { ...measurePath(path), polyline: polylineCodec.encode(collectVertices(path)) };
   }
 
-  private findLegs(from: Coordinates, to: Coordinates): Leg[] | null {
+  private findPath(from: Coordinates, to: Coordinates): Path | null {
     const origin = this.snapToRoad(from);
     const destination = this.snapToRoad(to);
-    if (!origin || !destination) return null;
-    // Without this check, a destination across the sea costs a search of the whole island.
-    const isConnected =
-      this.componentIds[origin.edge.start.index] ===
-      this.componentIds[destination.edge.start.index];
-    return isConnected ? findShortestPath(origin, destination) : null;
+    return origin && destination && findShortestPath(origin, destination);
   }
 
   private snapToRoad(point: Coordinates): Vertex | null {

@@ -1,60 +1,56 @@
-import { calculateDistanceKm } from '@wantaem/domain';
-import FlatQueue from 'flatqueue';
-import { createLeg, getEndpoints, type GraphNode, type Leg, type Vertex } from './road-graph.ts';
+import {
+  createLeg,
+  getEndpoints,
+  joinPaths,
+  NO_PATH,
+  type Path,
+  type Shortcut,
+  type Vertex,
+} from './road-graph.ts';
 
-interface SearchState {
-  /** The junction that `leg` reaches, or null for the destination. */
-  node: GraphNode | null;
-  leg: Leg;
-  distanceKm: number;
-  previous: SearchState | null;
+function driveAlongEdge(from: Vertex, to: Vertex): Path {
+  const isDrivable = from.edge === to.edge && (!from.edge.isOneWay || from.index <= to.index);
+  return isDrivable ? createLeg(from, to) : NO_PATH;
 }
 
-function isDrivable({ from, to }: Leg): boolean {
-  return !from.edge.isOneWay || from.index <= to.index;
+/** The shortest ascent from `vertex` to each of its ancestors, or descent from it, by depth. */
+function searchAncestors(
+  vertex: Vertex,
+  direction: 'ascents' | 'descents',
+): (Shortcut | undefined)[] {
+  const isAscent = direction === 'ascents';
+  const { start, end, vertices } = vertex.edge;
+  const shortcuts = new Array<Shortcut | undefined>(Math.max(start.depth, end.depth) + 1);
+  const getDistanceKm = (depth: number) => shortcuts[depth]?.path.distanceKm ?? Infinity;
+
+  for (const endpoint of getEndpoints(vertices)) {
+    const ancestor = endpoint.index === 0 ? start : end;
+    const path = isAscent ? driveAlongEdge(vertex, endpoint) : driveAlongEdge(endpoint, vertex);
+    if (path.distanceKm < getDistanceKm(ancestor.depth))
+      shortcuts[ancestor.depth] = { ancestor, path };
+  }
+
+  for (let depth = shortcuts.length - 1; depth > 0; depth--) {
+    const current = shortcuts[depth];
+    if (!current) continue;
+    for (const { ancestor, path: step } of current.ancestor[direction]) {
+      if (current.path.distanceKm + step.distanceKm >= getDistanceKm(ancestor.depth)) continue;
+      const path = isAscent ? joinPaths(current.path, step) : joinPaths(step, current.path);
+      shortcuts[ancestor.depth] = { ancestor, path };
+    }
+  }
+  return shortcuts;
 }
 
-function collectLegs(finalState: SearchState): Leg[] {
-  const legs: Leg[] = [];
-  for (let state: SearchState | null = finalState; state; state = state.previous) {
-    legs.push(state.leg);
+/** Needs a contracted graph. `origin` and `destination` may lie in the middle of their edges. */
+export function findShortestPath(origin: Vertex, destination: Vertex): Path | null {
+  const descents = searchAncestors(destination, 'descents');
+  let shortestPath = driveAlongEdge(origin, destination);
+  for (const ascent of searchAncestors(origin, 'ascents')) {
+    const descent = ascent && descents[ascent.ancestor.depth];
+    if (!descent || descent.ancestor !== ascent.ancestor) continue;
+    if (ascent.path.distanceKm + descent.path.distanceKm < shortestPath.distanceKm)
+      shortestPath = joinPaths(ascent.path, descent.path);
   }
-  return legs.reverse();
-}
-
-/** A* over the junctions. `origin` and `destination` may lie in the middle of their edges. */
-export function findShortestPath(origin: Vertex, destination: Vertex): Leg[] | null {
-  const queue = new FlatQueue<SearchState>();
-  const bestStates = new Map<number, SearchState>();
-
-  function relax(previous: SearchState | null, leg: Leg, node: GraphNode | null): void {
-    const distanceKm = (previous?.distanceKm ?? 0) + leg.distanceKm;
-    const key = node?.index ?? -1;
-    if (distanceKm >= (bestStates.get(key)?.distanceKm ?? Infinity)) return;
-    const state = { node, leg, distanceKm, previous };
-    bestStates.set(key, state);
-    queue.push(state, distanceKm + (node ? calculateDistanceKm(node, destination) : 0));
-  }
-
-  function relaxPartialEdge(previous: SearchState | null, leg: Leg, node: GraphNode | null): void {
-    if (isDrivable(leg)) relax(previous, leg, node);
-  }
-
-  const [originStart, originEnd] = getEndpoints(origin.edge.vertices);
-  relaxPartialEdge(null, createLeg(origin, originStart), origin.edge.start);
-  relaxPartialEdge(null, createLeg(origin, originEnd), origin.edge.end);
-  if (origin.edge === destination.edge)
-    relaxPartialEdge(null, createLeg(origin, destination), null);
-
-  const { start, end, vertices } = destination.edge;
-  const [startVertex, endVertex] = getEndpoints(vertices);
-  for (let state = queue.pop(); state; state = queue.pop()) {
-    const { node } = state;
-    if (!node) return collectLegs(state);
-    if (bestStates.get(node.index) !== state) continue;
-    if (node === start) relaxPartialEdge(state, createLeg(startVertex, destination), null);
-    if (node === end) relaxPartialEdge(state, createLeg(endVertex, destination), null);
-    for (const arc of node.outgoing) relax(state, arc, arc.target);
-  }
-  return null;
+  return shortestPath === NO_PATH ? null : shortestPath;
 }
