@@ -10,9 +10,11 @@ import { RoutingService } from '../geo/routing.service.ts';
 import type { OrderRow } from './orders.tables.ts';
 
 type Arrival = Pick<OrderRow, 'arrivalAt' | 'isArrivalStated'>;
+type OrderProgress = Arrival &
+  Pick<OrderRow, 'service' | 'status' | 'pickup' | 'dropoff' | 'parcel' | 'minutes' | 'endedAt'>;
 
 /** Where the provider is heading, or null while nobody is travelling by road for the order. */
-export function getDestination(order: OrderRow): 'pickup' | 'dropoff' | null {
+export function getDestination(order: OrderProgress): 'pickup' | 'dropoff' | null {
   if (order.endedAt || isAwaitingAcceptance(order.status) || order.service === 'service')
     return null;
   if (hasFulfilmentStarted(order)) return order.parcel?.scope === 'regional' ? null : 'dropoff';
@@ -41,7 +43,7 @@ export class ArrivalService {
 
   /** An ETA that the provider stated holds until it has passed. Otherwise the route decides. */
   estimateArrival(
-    order: OrderRow,
+    order: OrderProgress,
     position: Coordinates | null,
     now: Date,
     statedMinutes?: number,

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
-  createSearchTerms,
+  createSearchVector,
   findBestMatches,
   matchesPattern,
 } from '../../src/catalog/search-terms.ts';
 
 function searchTitles(titles: string[], text: string) {
   return findBestMatches(text, async (pattern) =>
-    titles.filter((title) => matchesPattern(createSearchTerms(title, null), pattern)),
+    titles.filter((title) => matchesPattern(createSearchVector(title, null), pattern)),
   );
 }
 
