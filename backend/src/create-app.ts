@@ -2,7 +2,7 @@ import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import helmet from 'helmet';
+import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module.ts';
 import { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts';
@@ -52,7 +52,15 @@ export async function createApp(
     return503OnClosing: true,
   });
   app.set('trust proxy', config.TRUST_PROXY);
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.disable('x-powered-by');
+  app.use(
+    createRequestLogger(logger),
+    // Helmet's other headers concern pages, and would cost mobile data on every response.
+    contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'" } }),
+    strictTransportSecurity(),
+    xContentTypeOptions(),
+    compression(),
+  );
   app.useBodyParser('json', { limit: '256kb' });
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter(logger));

@@ -12,3 +12,6 @@ export { readGeofabrikLayer, type LayerFeature } from './geo/import/geofabrik-la
 export { storeMap } from './geo/import/store-map.ts';
 export type { LngLat, MapData, MapPlace, MapRoad, RoadClass } from './geo/map-data.ts';
 export { getRoadClass } from './geo/import/osm-classes.ts';
+export { SessionsService } from './auth/sessions/sessions.service.ts';
+export { createSearchColumns } from './catalog/items/item.mapper.ts';
+export { RoutingService } from './geo/routing.service.ts';

@@ -33,15 +33,17 @@ function getStem(word: string): string {
     .join('');
 }
 
-/** A term is tagged as a title word (t), a description word (d) or a title word's variant (v). */
-export function createSearchTerms(title: string, description: string | null): string[] {
+// `normalizeSearchText` leaves no quote or backslash, so the quoted terms need no escaping.
+
+/** A `tsvector` of title words (t), description words (d) and the title words' variants (v). */
+export function createSearchVector(title: string, description: string | null): string {
   const titleWords = splitWords(title);
   const descriptionWords = splitWords(description ?? '').slice(0, MAX_DESCRIPTION_WORD_COUNT);
   return [
-    ...titleWords.map((word) => `t:${word}`),
-    ...descriptionWords.map((word) => `d:${word}`),
-    ...titleWords.flatMap(listDeletionVariants).map((variant) => `v:${variant}$`),
-  ];
+    ...titleWords.map((word) => `'t:${word}'`),
+    ...descriptionWords.map((word) => `'d:${word}'`),
+    ...titleWords.flatMap(listDeletionVariants).map((variant) => `'v:${variant}$'`),
+  ].join(' ');
 }
 
 function createSearchPatterns(text: string): SearchPattern[] {
@@ -70,16 +72,9 @@ export async function findBestMatches<Match>(
   return [];
 }
 
-export function matchesPattern(terms: readonly string[], pattern: SearchPattern): boolean {
-  return pattern.every((prefixes) =>
-    terms.some((term) => prefixes.some((prefix) => term.startsWith(prefix))),
-  );
-}
-
-// `normalizeSearchText` leaves no quote or backslash, so the quoted terms need no escaping.
-
-export function formatTsVector(terms: readonly string[]): string {
-  return terms.map((term) => `'${term}'`).join(' ');
+export function matchesPattern(searchVector: string, pattern: SearchPattern): boolean {
+  // A prefix begins with a tag, and a colon occurs nowhere else.
+  return pattern.every((prefixes) => prefixes.some((prefix) => searchVector.includes(prefix)));
 }
 
 export function formatTsQuery(pattern: SearchPattern): string {

@@ -1,5 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { DocumentBuilder, SwaggerModule, type OpenAPIObject } from '@nestjs/swagger';
+import helmet from 'helmet';
 
 export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
   const apiKeyScheme = { type: 'apiKey', in: 'header', name: 'X-API-Key' } as const;
@@ -16,6 +17,7 @@ export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
 }
 
 export function serveOpenApi(app: INestApplication): void {
+  app.use('/docs', helmet());
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app), {
     jsonDocumentUrl: 'openapi.json',
   });

@@ -1,13 +1,25 @@
 import type { Order, Service } from '@wantaem/domain';
-import { and, desc, eq, isNotNull, isNull, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  lt,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { PageBounds } from '../common/pagination.ts';
 import type { Executor } from '../database/database.ts';
+import { selectAsJson, selectOptionalAsJson } from '../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
 import { bankTransfers } from '../payments/payments.tables.ts';
 import { providers } from '../providers/providers.tables.ts';
 import type { OrderProviderRow, OrderRecord } from './order.mapper.ts';
-import { orders, orderStatusHistory } from './orders.tables.ts';
+import { orders, orderStatusHistory as history } from './orders.tables.ts';
 
 const couriers = alias(providers, 'couriers');
 
@@ -18,12 +30,9 @@ function pickProviderColumns<Table extends typeof providers | typeof couriers>(
   return { id, type, name, ratingSum, ratingCount, imageId, phone, vehicle, plate };
 }
 
-const statusHistory = sql<Order['statusHistory']>`(
-  SELECT json_agg(json_build_object(
-    'status', history.status,
-    'at', to_char(history.at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-  ) ORDER BY history.version)
-  FROM ${orderStatusHistory} history WHERE history.order_id = ${orders.id})`;
+const statusHistory = sql<Order['statusHistory']>`to_json(ARRAY(
+  SELECT ${selectAsJson({ status: history.status, at: history.at })} FROM ${history}
+  WHERE ${history.orderId} = ${orders.id} ORDER BY ${history.version}))`;
 
 function buildRecordQuery(
   orm: Executor['orm'],
@@ -32,10 +41,10 @@ function buildRecordQuery(
 ) {
   return orm
     .select({
-      order: orders,
-      provider: pickProviderColumns(providers),
-      courier: pickProviderColumns(couriers),
-      transfer: bankTransfers,
+      order: selectAsJson(getTableColumns(orders)),
+      provider: selectOptionalAsJson(pickProviderColumns(providers)),
+      courier: selectOptionalAsJson(pickProviderColumns(couriers)),
+      transfer: selectOptionalAsJson(getTableColumns(bankTransfers)),
       statusHistory,
     })
     .from(orders)

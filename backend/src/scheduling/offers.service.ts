@@ -7,7 +7,7 @@ import {
   type ServiceOffer,
 } from '@wantaem/domain';
 import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { createSearchTerms, findBestMatches, matchesPattern } from '../catalog/search-terms.ts';
+import { createSearchVector, findBestMatches, matchesPattern } from '../catalog/search-terms.ts';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds } from '../common/pagination.ts';
 import { Database, type Executor } from '../database/database.ts';
@@ -90,10 +90,10 @@ export class OffersService {
       .where(condition);
     const entries = rows.map(({ id, title, description }) => ({
       id,
-      terms: createSearchTerms(title, description),
+      searchVector: createSearchVector(title, description),
     }));
     const matches = await findBestMatches(text, (pattern) =>
-      Promise.resolve(entries.filter(({ terms }) => matchesPattern(terms, pattern))),
+      Promise.resolve(entries.filter(({ searchVector }) => matchesPattern(searchVector, pattern))),
     );
     return matches.map(({ id }) => id);
   }

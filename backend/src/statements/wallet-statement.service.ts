@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds, type PageBounds } from '../common/pagination.ts';
 import { Database } from '../database/database.ts';
+import { selectOptionalAsJson } from '../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
 import { ledgerEntries, ledgerTransactions } from '../ledger/ledger.tables.ts';
 import { orders } from '../orders/orders.tables.ts';
@@ -31,17 +32,17 @@ const selectWalletLines = definePreparedQuery(
         amount: sql`line.amount`.mapWith(Number),
         balanceAfter: sql<number | null>`line.balance_after::float8`,
         createdAt: sql`line.created_at`.mapWith(ledgerTransactions.createdAt),
-        order: {
+        order: selectOptionalAsJson({
           id: orders.id,
           number: orders.number,
           service: orders.service,
           title: orders.title,
-        },
-        transfer: {
+        }),
+        transfer: selectOptionalAsJson({
           id: bankTransfers.id,
           reference: bankTransfers.reference,
           slipPhotoId: bankTransfers.slipPhotoId,
-        },
+        }),
       })
       .from(
         sql`(

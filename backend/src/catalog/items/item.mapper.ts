@@ -2,15 +2,28 @@ import { normalizeSearchText, type CatalogItem } from '@wantaem/domain';
 import { getTableColumns } from 'drizzle-orm';
 import { getImageUrl } from '../../uploads/upload-urls.ts';
 import { catalogItems, type CatalogItemRow } from '../catalog.tables.ts';
-import { createSearchTerms, formatTsVector } from '../search-terms.ts';
+import { createSearchVector } from '../search-terms.ts';
 
 const { kind, categoryKey, searchVector, ...itemColumns } = getTableColumns(catalogItems);
 export { itemColumns };
 
 export type ItemRow = Pick<CatalogItemRow, keyof typeof itemColumns>;
 
-export function mapItem({ sequence, imageId, ...fields }: ItemRow): CatalogItem {
-  return { ...fields, imageUrl: getImageUrl(imageId) };
+export function mapItem(row: ItemRow): CatalogItem {
+  const { id, providerId, active, name, price, stock, category, description, optionGroups } = row;
+  const imageUrl = getImageUrl(row.imageId);
+  return {
+    id,
+    providerId,
+    active,
+    name,
+    price,
+    stock,
+    category,
+    description,
+    optionGroups,
+    imageUrl,
+  };
 }
 
 export function createSearchColumns({
@@ -20,8 +33,6 @@ export function createSearchColumns({
 }: Pick<ItemRow, 'name'> & Partial<ItemRow>): Pick<CatalogItemRow, 'categoryKey' | 'searchVector'> {
   return {
     categoryKey: normalizeSearchText(category ?? ''),
-    searchVector: formatTsVector(
-      createSearchTerms(`${name} ${category ?? ''}`, description ?? null),
-    ),
+    searchVector: createSearchVector(`${name} ${category ?? ''}`, description ?? null),
   };
 }

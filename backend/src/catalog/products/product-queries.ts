@@ -2,6 +2,7 @@ import { LIMITS } from '@wantaem/domain';
 import { and, desc, eq, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PageBounds } from '../../common/pagination.ts';
 import type { Executor } from '../../database/database.ts';
+import { selectAsJson } from '../../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../../database/prepared-query.ts';
 import { providers, type ProviderRow } from '../../providers/providers.tables.ts';
 import { catalogItems, isListedProduct } from '../catalog.tables.ts';
@@ -21,7 +22,11 @@ const merchantColumns = {
   isOverseas: providers.isOverseas,
 };
 
-export type ProductRow = ItemRow & { merchant: Pick<ProviderRow, keyof typeof merchantColumns> };
+export interface ProductRow {
+  sequence: number;
+  item: ItemRow;
+  merchant: Pick<ProviderRow, keyof typeof merchantColumns>;
+}
 
 type ListParameters = PageBounds & { categoryKey: string | null };
 
@@ -31,7 +36,11 @@ function buildProductQuery(
   rowLimit: number | Placeholder,
 ) {
   return orm
-    .select({ ...itemColumns, merchant: merchantColumns })
+    .select({
+      sequence: catalogItems.sequence,
+      item: selectAsJson(itemColumns),
+      merchant: selectAsJson(merchantColumns),
+    })
     .from(catalogItems)
     .innerJoin(providers, eq(providers.id, catalogItems.providerId))
     .where(and(isListedProduct, ...conditions))

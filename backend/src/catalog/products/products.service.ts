@@ -15,7 +15,7 @@ import {
   type ProductRow,
 } from './product-queries.ts';
 
-function mapProduct({ merchant, ...item }: ProductRow): Product {
+function mapProduct({ item, merchant }: ProductRow): Product {
   const { ratingSum, imageId, ...publicFields } = merchant;
   return { ...mapItem(item), merchant: { ...publicFields, ...mapProviderSummary(merchant) } };
 }

@@ -1,17 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { getOpenState, MINUTE_MS, normalizeSearchText, type OpenState } from '@wantaem/domain';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { batchCalls } from '../../common/batch-calls.ts';
 import { Clock } from '../../common/clock.ts';
 import { Database } from '../../database/database.ts';
+import { selectAsJson } from '../../database/json-columns.ts';
 import { definePreparedQuery } from '../../database/prepared-query.ts';
 import { providers, type ProviderRow } from '../../providers/providers.tables.ts';
-import { createSearchTerms } from '../search-terms.ts';
+import { createSearchVector } from '../search-terms.ts';
 
 export interface DirectoryEntry {
   restaurant: ProviderRow;
   openState: OpenState;
   cuisineKeys: string[];
-  searchTerms: string[];
+  searchVector: string;
 }
 
 const isRestaurant = sql`${providers.type} = 'restaurant'`;
@@ -30,13 +32,15 @@ function createEntry(restaurant: ProviderRow, now: Date): DirectoryEntry {
     restaurant,
     openState: getOpenState(restaurant, now),
     cuisineKeys: cuisines.map(normalizeSearchText),
-    searchTerms: createSearchTerms([name, ...cuisines].join(' '), description),
+    searchVector: createSearchVector([name, ...cuisines].join(' '), description),
   };
 }
 
 /** Keeps all restaurants in memory, since no index can sort them by opening hours and distance. */
 @Injectable()
 export class RestaurantDirectory {
+  /** Never stale. Concurrent requests share one check for changes. */
+  readonly getEntries = batchCalls(() => this.refreshEntries());
   private cache: { key: string; entries: DirectoryEntry[] } | null = null;
 
   constructor(
@@ -44,18 +48,18 @@ export class RestaurantDirectory {
     private readonly clock: Clock,
   ) {}
 
-  /** Never stale: reloads after any write, and each minute, which is the opening hours' unit. */
-  async getEntries(): Promise<readonly DirectoryEntry[]> {
+  /** Reloads after any write, and each minute, which is the opening hours' unit. */
+  private async refreshEntries(): Promise<readonly DirectoryEntry[]> {
     const now = this.clock.now();
     const [row] = await selectChecksum(this.database, {});
     const key = `${row?.checksum}:${Math.floor(now.getTime() / MINUTE_MS)}`;
     if (this.cache?.key !== key) {
-      const restaurants = await this.database.orm
-        .select()
+      const rows = await this.database.orm
+        .select({ restaurant: selectAsJson(getTableColumns(providers)) })
         .from(providers)
         .where(isRestaurant)
         .orderBy(providers.sequence);
-      this.cache = { key, entries: restaurants.map((restaurant) => createEntry(restaurant, now)) };
+      this.cache = { key, entries: rows.map(({ restaurant }) => createEntry(restaurant, now)) };
     }
     return this.cache.entries;
   }

@@ -17,6 +17,7 @@ import { createNotFoundError } from '../../common/api-error.ts';
 import { Clock } from '../../common/clock.ts';
 import { createPage, getPageBounds } from '../../common/pagination.ts';
 import { Database } from '../../database/database.ts';
+import { selectAsJson } from '../../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../../database/prepared-query.ts';
 import { RoutingService } from '../../geo/routing.service.ts';
 import { getProviderPosition, mapProviderSummary } from '../../providers/provider.mapper.ts';
@@ -41,7 +42,7 @@ const selectMenuItems = definePreparedQuery(
   'select_menu_items',
   (orm, { id }: Placeholders<{ id: string }>) =>
     orm
-      .select(itemColumns)
+      .select({ item: selectAsJson(itemColumns) })
       .from(catalogItems)
       .where(and(eq(catalogItems.providerId, id), catalogItems.active))
       .orderBy(catalogItems.sequence),
@@ -114,11 +115,11 @@ export class RestaurantsService {
   async getMenu(id: string, { near }: MenuQuery): Promise<Menu> {
     const restaurant = await this.providers.getProvider(this.database, id);
     if (restaurant.type !== 'restaurant') throw createNotFoundError('Provider');
-    const items = await selectMenuItems(this.database, { id });
+    const rows = await selectMenuItems(this.database, { id });
     const openState = getOpenState(restaurant, this.clock.now());
     return {
       restaurant: this.mapRestaurant(restaurant, openState, near),
-      items: items.map(mapItem),
+      items: rows.map(({ item }) => mapItem(item)),
     };
   }
 
@@ -129,7 +130,7 @@ export class RestaurantsService {
     const dishes = await selectMatchingDishes(this.database, { tsQuery: formatTsQuery(pattern) });
     const dishNames = new Map(dishes.map((dish) => [dish.providerId, dish.name]));
     return entries.flatMap((entry) => {
-      if (matchesPattern(entry.searchTerms, pattern)) return entry;
+      if (matchesPattern(entry.searchVector, pattern)) return entry;
       const matchingDish = dishNames.get(entry.restaurant.id);
       return matchingDish ? { ...entry, matchingDish } : [];
     });
