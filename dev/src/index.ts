@@ -11,3 +11,4 @@ export { Inbox } from './server/inbox.ts';
 export { connectActors } from './simulator/actors.ts';
 export { ApiClient } from './simulator/api-client.ts';
 export { advanceOrder, postAsProvider } from './simulator/order-actions.ts';
+export { loadSettings } from './server/settings.ts';

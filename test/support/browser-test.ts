@@ -21,7 +21,7 @@ export interface AppOptions extends BrowserContextOptions {
   onPageCreated?: (page: Page) => unknown;
 }
 
-function createContextOptions(origin: string, options: AppOptions): BrowserContextOptions {
+export function createContextOptions(origin: string, options: AppOptions): BrowserContextOptions {
   const {
     customer,
     language,

@@ -5,7 +5,8 @@ import { chromium } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable() {
-  const path = process.env.PATH.split(delimiter)
+  const path = (process.env.PATH ?? '')
+    .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (!path) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
