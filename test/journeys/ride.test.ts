@@ -1,4 +1,4 @@
-import { formatVatu } from '@wantaem/domain';
+import { formatVatu, MINUTE_MS } from '@wantaem/domain';
 import {
   advanceOrder,
   createCustomer,
@@ -23,6 +23,8 @@ test('books a cash ride, tracks it, then rates and shares its receipt', async ({
   const customer = await createCustomer(server);
   const driver = await createProvider(server, DRIVER);
   const page = await openApp({ customer });
+  // Deadlines and the age of a position must not depend on the device's clock.
+  await page.clock.setSystemTime(Date.now() + 10 * MINUTE_MS);
 
   await expect(page.getByRole('button', { name: 'Pickup, Central Market' })).toBeVisible();
   await expectAccessible(page);
@@ -37,6 +39,7 @@ test('books a cash ride, tracks it, then rates and shares its receipt', async ({
   await confirmButton.click();
 
   await expect(page.getByRole('heading', { name: 'Finding a driver' })).toBeVisible();
+  await expect(page.getByText(/answer within [2-5] min/)).toBeVisible();
   const [order] = (await customer.get('/orders')).items;
   const total = formatVatu(order.total, 'en');
   expect(confirmText).toContain(total);

@@ -90,7 +90,7 @@ test('a top-up of the shortfall covers the amount due and keeps the booking', as
   await customer.post(`/orders/${cancelledRide.id}/cancel`, { expectedFee: 200 });
   const page = await openApp({ customer });
 
-  await getButton(page, 'Wallet, 0 VUV').click();
+  await getButton(page, 'Wallet, 0 VUV, 200 VUV is due').click();
   await expect(page.getByText('200 VUV is due')).toBeVisible();
   await getButton(page, 'Back').click();
 

@@ -3,14 +3,15 @@ import { isTerminalStatus, type Order, type Page, type StatusEvent } from '@want
 import { recordOrderProgress, type OrderProgress } from './orderProgress';
 import { refreshQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { getServerTime } from './serverClock';
 
 type OrderPages = InfiniteData<Page<Order>>;
 
 /** Shows a newer status at once. The fields that come with it arrive with the next refetch. */
 function advanceOrder(order: Order, { status, version, etaMinutes }: OrderProgress): Order {
   if (version <= order.version) return order;
-  const statusHistory = [...order.statusHistory, { status, at: new Date().toISOString() }];
-  return { ...order, status, version, etaMinutes, statusHistory };
+  const statusHistory = [...order.statusHistory, { status, at: getServerTime().toISOString() }];
+  return { ...order, status, version, etaMinutes, statusHistory, expiresAt: null };
 }
 
 function updateCachedOrder(

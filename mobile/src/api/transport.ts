@@ -1,6 +1,7 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { useConnectionStore } from '../stores/connectionStore';
 import { convertAxiosError, hasErrorCode, isTransientError } from './apiError';
+import { synchronizeClock } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 500;
@@ -13,7 +14,7 @@ export interface HttpRequest extends AxiosRequestConfig {
 
 export type SendRequest = <Result>(request: HttpRequest) => Promise<Result>;
 
-/** Sends requests with the timeout and the retry, and records whether the server is reachable. */
+/** Sends requests with the timeout and the retry, and records the server's reachability and time. */
 export function createTransport(apiUrl: string): SendRequest {
   const http = axios.create({
     baseURL: apiUrl,
@@ -25,7 +26,9 @@ export function createTransport(apiUrl: string): SendRequest {
 
   async function sendRequest<Result>({ isIdempotent, ...config }: HttpRequest): Promise<Result> {
     try {
-      const { data } = await http.request<Result>(config);
+      const sentAtMs = Date.now();
+      const { data, headers } = await http.request<Result>(config);
+      synchronizeClock(String(headers.date), sentAtMs);
       useConnectionStore.setState({ isServerReachable: true });
       return data;
     } catch (cause) {

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
+import { useClockOffsetMs } from '../api/serverClock';
 
-/** Re-renders the caller with the current time every `intervalMs`. */
+/** Re-renders the caller with the server's current time every `intervalMs`. */
 export function useNow(intervalMs: number): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    const timer = setInterval(() => setDeviceTimeMs(Date.now()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
-  return now;
+  return new Date(deviceTimeMs + useClockOffsetMs());
 }

@@ -9,6 +9,7 @@ import {
 } from '@wantaem/domain';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { getServerTime } from '../api/serverClock';
 import { DATE_PATTERNS } from './dateLocales';
 import { i18n } from './i18n';
 
@@ -42,7 +43,7 @@ export function createFormatter(language: Language): Formatter {
   const patterns = DATE_PATTERNS[language];
 
   // Shifted UTC is unaffected by daylight saving in the device's zone, unlike `utcOffset`.
-  const toVanuatuTime = (time: Timestamp = new Date()) =>
+  const toVanuatuTime = (time: Timestamp = getServerTime()) =>
     dayjs.utc(addMilliseconds(time, VANUATU_UTC_OFFSET_MS)).locale(language);
   const formatPattern = (time: Timestamp, pattern: string) => toVanuatuTime(time).format(pattern);
   const formatTime = (time: Timestamp) => formatPattern(time, 'HH:mm');

@@ -7,6 +7,8 @@ async function openCancellation(overrides, balance = 0) {
   await fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 }
 
+afterEach(() => jest.useRealTimers());
+
 const PARTLY_PAID = {
   status: 'awaiting_payment',
   paymentMethod: 'bank',
@@ -31,4 +33,15 @@ test('withdraws the confirmation when the trip starts while the sheet is open', 
 
   expect(await screen.findByText('It is too late to cancel')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Cancel/ })).toBeNull();
+});
+
+test('ignores the second press of a double tap on Cancel', async () => {
+  jest.useFakeTimers();
+  await openCancellation({});
+  const getConfirmButton = () => screen.getByRole('button', { name: 'Cancel and pay 200 VUV' });
+
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  expect(getConfirmButton()).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  expect(getConfirmButton()).toBeEnabled();
 });

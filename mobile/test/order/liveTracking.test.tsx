@@ -131,3 +131,22 @@ test('shows the last known position and its time while the socket is down', asyn
   expect(screen.getByText('Last known position at 09:12')).toBeOnTheScreen();
   expect(getVehicleMarker()).toMatchObject({ position: { lat: -17.73 }, isStale: true });
 });
+
+test('shows "Position delayed" when an accepted driver sends no ping for 60 seconds', async () => {
+  await renderOrder({ acceptedAt: new Date().toISOString() });
+  await act(async () => getSocket().acceptHandshake());
+  await advanceTime(58_000);
+  expect(screen.queryByText(/Live|Position delayed/)).toBeNull();
+
+  await advanceTime(5000);
+  expect(screen.getByText('Position delayed')).toBeOnTheScreen();
+});
+
+test.each([
+  ['driver_arriving', 'Here'],
+  ['on_trip', '9 min'],
+])('describes a vehicle at the pickup while %s as "%s"', async (status, expectedText) => {
+  await startTracking(status);
+  await sendPing(PICKUP.lat + 0.0003);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

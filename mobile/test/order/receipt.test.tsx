@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderOrder } from './renderOrder';
 
 const CANCELLED = { status: 'cancelled', cancelCause: 'customer', cancelFee: 200 };
@@ -41,4 +41,17 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText('You were not charged.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Book again|Try again/ })).toBeEnabled();
+});
+
+test('shows the amount due when the wallet did not cover the fee', async () => {
+  await renderOrder(CANCELLED, { routes: { 'GET /wallet': { balance: 0, amountDue: 200 } } });
+  expect(await screen.findByText('200 VUV is due')).toBeOnTheScreen();
+});
+
+test('shares a free cancellation without presenting its total as charged', async () => {
+  const { platform } = await renderOrder({ ...CANCELLED, cancelFee: 0 });
+  await fireEvent.press(screen.getByRole('button', { name: 'Share receipt' }));
+  expect(platform.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/Price when ordered: 1,020\sVUV\s+You were not charged/),
+  );
 });

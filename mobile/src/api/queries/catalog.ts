@@ -26,6 +26,7 @@ import {
 } from '../listQueries';
 import { POLL_INTERVAL_MS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
+import { getServerTime } from '../serverClock';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
 function createNearParams(position: Coordinates | null): { near?: string } {
@@ -67,7 +68,9 @@ export function useMenuQuery(
     // Ordering becomes possible at the opening time without a manual refresh.
     refetchInterval: ({ state }) => {
       const nextOpenAt = state.data?.restaurant.nextOpenAt;
-      return nextOpenAt ? Math.max(POLL_INTERVAL_MS, Date.parse(nextOpenAt) - Date.now()) : false;
+      return nextOpenAt
+        ? Math.max(POLL_INTERVAL_MS, Date.parse(nextOpenAt) - getServerTime().getTime())
+        : false;
     },
   });
 }

@@ -21,6 +21,7 @@ import { isTransientError, type ApiError } from '../apiError';
 import { cacheOrder, findListedOrder, reconcileOrder } from '../orderCache';
 import { POLL_INTERVAL_MS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
+import { getServerTime } from '../serverClock';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
 
 /** A connected socket with current positions makes polling a rare fallback, which saves mobile data. */
@@ -28,7 +29,9 @@ const LIVE_POLL_INTERVAL_MS = 3 * POLL_INTERVAL_MS;
 
 function getPollInterval(order: Order | undefined, isSocketConnected: boolean): number | false {
   if (!order || isTerminalStatus(order.status)) return false;
-  const pingAgeMs = order.lastPing ? Date.now() - Date.parse(order.lastPing.at) : Infinity;
+  const pingAgeMs = order.lastPing
+    ? getServerTime().getTime() - Date.parse(order.lastPing.at)
+    : Infinity;
   return isSocketConnected && pingAgeMs < POLL_INTERVAL_MS
     ? LIVE_POLL_INTERVAL_MS
     : POLL_INTERVAL_MS;

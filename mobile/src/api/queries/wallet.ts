@@ -25,15 +25,12 @@ export function useWalletTransactionsQuery(): PagedQueryResult<WalletTransaction
     queryKey: queryKeys.wallet.transactions,
     path: '/wallet/transactions',
   });
-  if (!query.data) return query;
-  return {
-    ...query,
-    data: query.data.filter(({ status }) => status !== 'pending'),
-    refetch: () => {
-      refreshQueries(queryClient, queryKeys.wallet.balance, queryKeys.wallet.pendingTransfers);
-      return query.refetch();
-    },
+  const refetch = () => {
+    refreshQueries(queryClient, queryKeys.wallet.balance, queryKeys.wallet.pendingTransfers);
+    return query.refetch();
   };
+  if (!query.data) return { ...query, refetch };
+  return { ...query, refetch, data: query.data.filter(({ status }) => status !== 'pending') };
 }
 
 export function useWalletTransactionQuery(

@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../../api/apiError';
+import { getServerTime } from '../../api/serverClock';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
@@ -19,14 +20,17 @@ export function ResendCodeButton<Input>({
   input,
 }: ResendCodeButtonProps<Input>): ReactElement {
   const { t } = useTranslation();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const elapsedSeconds = Math.max(0, Math.floor((useNow(1000).getTime() - sentAt) / 1000));
+  const [sentAt, setSentAt] = useState(getServerTime);
+  const elapsedSeconds = Math.max(
+    0,
+    Math.floor((useNow(1000).getTime() - sentAt.getTime()) / 1000),
+  );
   const seconds = RESEND_DELAY_SECONDS - elapsedSeconds;
 
   function resendCode() {
     mutation.mutate(input, {
       onSuccess: () => {
-        setSentAt(Date.now());
+        setSentAt(getServerTime());
         showToast(t('auth.code.resent'));
       },
     });

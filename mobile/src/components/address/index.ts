@@ -12,7 +12,7 @@ export {
 export { StopMarker } from './StopMarker';
 export { TripCard } from './TripCard';
 export { completeAddressSelection, useAddressPicker } from './useAddressPicker';
-export { useCurrentAddress, usePositionAddress } from './usePositionAddress';
+export { useCurrentAddress, useDefaultPickup, usePositionAddress } from './usePositionAddress';
 export { useDeliveryAddress } from './useDeliveryAddress';
 export { useDeviceLocation } from './useDeviceLocation';
 export { useKnownAddresses } from './useKnownAddresses';

@@ -1,5 +1,5 @@
 import { calculateDistanceKm, type AddressSnapshot, type Coordinates } from '@wantaem/domain';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestPlaceQuery } from '../../api/queries/geo';
 import { createAddress } from './selectedAddress';
@@ -24,4 +24,12 @@ export function usePositionAddress(position: Coordinates | null): AddressSnapsho
 
 export function useCurrentAddress(): AddressSnapshot | null {
   return usePositionAddress(useDeviceLocation().position);
+}
+
+/** The current address, retained when a later fix fails or loads, so that a booking keeps its pickup. */
+export function useDefaultPickup(): AddressSnapshot | null {
+  const currentAddress = useCurrentAddress();
+  const [lastAddress, setLastAddress] = useState(currentAddress);
+  if (currentAddress && currentAddress !== lastAddress) setLastAddress(currentAddress);
+  return currentAddress ?? lastAddress;
 }

@@ -2,6 +2,7 @@ import { calculateDiscount, validateCoupon, type Service } from '@wantaem/domain
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCouponsQuery } from '../../api/queries/promotions';
+import { getServerTime } from '../../api/serverClock';
 import { useFormat } from '../../i18n';
 import { setCouponCode } from '../../stores/checkoutStore';
 import { Button } from '../Button';
@@ -27,7 +28,7 @@ function CouponOptions({ checkout: { quote, couponCode }, service, onSelect }: C
   const options = (query.data ?? [])
     .map((coupon) => {
       const subtotal = quote?.subtotal ?? coupon.minSubtotal;
-      const errorCode = validateCoupon(coupon, { service, subtotal }, new Date());
+      const errorCode = validateCoupon(coupon, { service, subtotal }, getServerTime());
       return {
         coupon,
         errorCode,

@@ -5,8 +5,13 @@ import { AmountRow, TotalRow } from '../amountRows';
 import { Card } from '../Card';
 import { usePriceRows } from './usePriceRows';
 
-/** `price` is a quote or an order. */
-export function PriceBreakdown({ price }: { price: OrderPrice }): ReactElement {
+interface PriceBreakdownProps {
+  /** A quote or an order. */
+  price: OrderPrice;
+  totalLabel?: string;
+}
+
+export function PriceBreakdown({ price, totalLabel }: PriceBreakdownProps): ReactElement {
   const { t } = useTranslation();
   const rows = usePriceRows(price);
   return (
@@ -14,7 +19,7 @@ export function PriceBreakdown({ price }: { price: OrderPrice }): ReactElement {
       {rows.map((row) => (
         <AmountRow key={row.label} {...row} color={row.amount < 0 ? 'success' : undefined} />
       ))}
-      <TotalRow label={t('common.total')} amount={price.total} />
+      <TotalRow label={totalLabel ?? t('common.total')} amount={price.total} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+export { AmountDueBanner } from './AmountDueBanner';
 export { AttemptBanner } from './AttemptBanner';
 export { CompactPaymentSection } from './CompactPaymentSection';
 export { CouponCard } from './CouponCard';

@@ -1,9 +1,9 @@
 import type { Order } from '@wantaem/domain';
 import type { ReactElement } from 'react';
-import { useIsOffline } from '../../stores/connectionStore';
 import type { TextVariant } from '../../theme';
 import { Text } from '../Text';
 import { useEtaText } from './useEtaText';
+import { useTrackedPosition } from './useTrackedPosition';
 
 interface OrderEtaProps {
   order: Order;
@@ -13,10 +13,10 @@ interface OrderEtaProps {
 /** Subscribes to the order's pings itself, so that they do not re-render its parent. */
 export function OrderEta({ order, variant }: OrderEtaProps): ReactElement | null {
   const etaText = useEtaText(order);
-  const isOffline = useIsOffline();
+  const { status } = useTrackedPosition(order);
   if (etaText === null) return null;
   return (
-    <Text variant={variant} color={isOffline ? 'textSecondary' : 'accent'}>
+    <Text variant={variant} color={status === 'live' ? 'accent' : 'textSecondary'}>
       {etaText}
     </Text>
   );

@@ -7,3 +7,4 @@ export { OrderRow } from './OrderRow';
 export { ProviderCard } from './ProviderCard';
 export { useEtaText } from './useEtaText';
 export { useOrderText } from './useOrderText';
+export { useTrackedPosition, type PositionStatus } from './useTrackedPosition';

@@ -46,7 +46,7 @@ export function ConfirmSheet({
   const cancelProps = { label: cancelLabel ?? t('common.cancel'), onPress: sheetProps.onClose };
   const footer = isDestructive ? (
     <>
-      <Button {...cancelProps} />
+      <Button {...cancelProps} isDisabled={isLoading} />
       <Button variant="danger" {...confirmProps} />
     </>
   ) : (

@@ -1,6 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAddressesQuery } from '../../api/queries/addresses';
 import { Card, IconCircle, ListRow, Screen, SearchField } from '../../components';
 import {
@@ -22,7 +23,11 @@ export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): Re
   const { data: savedAddresses = [] } = useAddressesQuery();
   const selectAddress = (address: SelectedAddress) =>
     completeAddressSelection(address, () => navigation.pop());
-  const openMap = () => navigation.navigate('AddressPin', route.params);
+
+  function openMap() {
+    Keyboard.dismiss();
+    navigation.navigate('AddressPin', route.params);
+  }
   return (
     <Screen
       title={t(`addresses.prompts.${route.params.purpose}`)}
@@ -31,6 +36,7 @@ export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): Re
           label={t('addresses.search.label')}
           value={searchText}
           onChangeText={setSearchText}
+          autoFocus={route.params.purpose === 'dropoff'}
         />
       }
     >

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
   BackButton,
   IconCircle,
@@ -15,9 +15,8 @@ import { LocationBanner } from '../../components/address';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapLayout } from '../../components/map/MapLayout';
 import { usePlatform } from '../../platform';
-import { spacing } from '../../theme';
 import { CenterPin } from './CenterPin';
-import { PlaceResults } from './PlaceResults';
+import { PinSearchResults } from './PinSearchResults';
 import type { Pin } from './usePin';
 
 interface PinEditorProps {
@@ -80,16 +79,7 @@ export function PinEditor({
       }
       dropdown={
         isSearching && (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
-            <PlaceResults
-              searchText={searchText}
-              onChooseOnMap={closeSearch}
-              onSelect={(address) => {
-                pin.moveTo(address);
-                closeSearch();
-              }}
-            />
-          </ScrollView>
+          <PinSearchResults searchText={searchText} onSelect={pin.moveTo} onClose={closeSearch} />
         )
       }
       floatingButton={<LocateButton onLocate={pin.moveTo} />}
@@ -112,7 +102,4 @@ export function PinEditor({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  results: { flexGrow: 1, padding: spacing.lg },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Banner, Card, Divider, Row, SectionHeading, Text } from '../../components';
 import { PrivatePhoto } from '../../components/photo';
-import { useNow } from '../../hooks/useNow';
+import { useRemainingMinutes } from '../../hooks/useRemainingMinutes';
 import { useFormat } from '../../i18n';
 import { spacing } from '../../theme';
 import { CopyableValue } from './CopyableValue';
@@ -15,11 +15,11 @@ import { TransferSteps } from './TransferSteps';
 function DeadlineBadge({ expiresAt }: { expiresAt: string }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormat();
-  const remainingMs = Date.parse(expiresAt) - useNow(MINUTE_MS / 4).getTime();
+  const remainingMinutes = useRemainingMinutes(expiresAt);
   const label =
-    remainingMs > 2 * DAY_MS
+    remainingMinutes * MINUTE_MS > 2 * DAY_MS
       ? t('bank.deadlineDate', { date: formatDate(expiresAt) })
-      : t('bank.timeLeft', { duration: formatDuration(Math.max(0, remainingMs / MINUTE_MS)) });
+      : t('bank.timeLeft', { duration: formatDuration(remainingMinutes) });
   return <Badge tone="warning" label={label} />;
 }
 
@@ -54,7 +54,7 @@ export function TransferInstructions({ transfer }: { transfer: BankTransfer }): 
         <CopyableValue
           label={t(stage === 'slipSent' ? 'bank.reference' : 'bank.referenceHint')}
           value={transfer.reference}
-          headline={formatReference(transfer)}
+          headline={formatReference(transfer.reference)}
         />
       </Card>
       <Card padding="rows">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Banner, Card, EmptyState, type IllustrationName } from '../../components';
 import { DetailRow } from '../Wallet/DetailRow';
-import { formatReference, type FinalStage } from './transferState';
+import { formatReference, getRemainingAmount, type FinalStage } from './transferState';
 
 const ILLUSTRATIONS: Record<FinalStage, IllustrationName> = {
   completed: 'check',
@@ -42,8 +42,11 @@ export function TransferOutcome({
           message={transfer.rejectionReason ?? t('bank.noSlipInTime')}
         />
       )}
+      {stage === 'completed' && getRemainingAmount(transfer) > 0 && (
+        <Banner tone="warning" message={t('bank.shortTopUp')} />
+      )}
       <Card>
-        <DetailRow label={t('bank.reference')} value={formatReference(transfer)} />
+        <DetailRow label={t('bank.reference')} value={formatReference(transfer.reference)} />
         <AmountRow label={t('bank.requestedAmount')} amount={transfer.amount} />
         <AmountRow label={t('bank.receivedAmount')} amount={transfer.receivedAmount} />
         {walletCredit > 0 && (

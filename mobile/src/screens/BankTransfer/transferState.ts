@@ -28,6 +28,6 @@ export function getRemainingAmount({ amount, receivedAmount }: BankTransfer): nu
 }
 
 /** Groups of four are easier to read out or write down. Matching ignores the spaces. */
-export function formatReference({ reference }: BankTransfer): string {
+export function formatReference(reference: string): string {
   return reference.replace(/.{4}(?=.)/g, '$& ');
 }

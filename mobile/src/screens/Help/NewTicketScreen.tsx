@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOrderQuery } from '../../api/queries/orders';
 import { useCreateTicketMutation, useUploadTicketPhotoMutation } from '../../api/queries/tickets';
+import { getServerTime } from '../../api/serverClock';
 import {
   Button,
   ConfirmSheet,
@@ -39,7 +40,9 @@ function NewTicketForm({ orderId }: { orderId: string }) {
   const { control, handleSubmit } = useTicketForm();
   const [photo, setPhoto] = useState<Photo | null>(null);
   const hasDraft = useWatch({ control, name: 'text' }).trim() !== '' || photo !== null;
-  const ineligibility = orderQuery.data ? validateRefundRequest(orderQuery.data, new Date()) : null;
+  const ineligibility = orderQuery.data
+    ? validateRefundRequest(orderQuery.data, getServerTime())
+    : null;
   const createdTicket = createMutation.data;
 
   function openTicket({ id: ticketId }: Ticket) {

@@ -3,7 +3,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrdersQuery } from '../../api/queries/orders';
-import { IconButton, OfflineBanner, Row } from '../../components';
+import { ErrorBanner, IconButton, OfflineBanner, Row } from '../../components';
 import {
   LocationBanner,
   TripCard,
@@ -33,7 +33,7 @@ export function HomeScreen(): ReactElement {
 
   // Home stays mounted below every screen, so its lists stop refetching while it is covered.
   const queryOptions = { isEnabled: useIsFocused() };
-  const { data: activeOrders = [] } = useOrdersQuery({ state: 'active' }, queryOptions);
+  const activeOrdersQuery = useOrdersQuery({ state: 'active' }, queryOptions);
   // Keeps the history and the recent addresses available offline.
   useOrdersQuery({ state: 'past' }, queryOptions);
 
@@ -79,14 +79,21 @@ export function HomeScreen(): ReactElement {
             }
           />
           <OfflineBanner />
-          <LocationBanner />
+          {!selection.pickup && <LocationBanner />}
         </>
       }
       floatingButton={<LocateButton onLocate={() => setSelection({ pickup: null })} />}
     >
       <AttemptBanner />
       <ServiceButtons onTaxiPress={() => navigation.navigate('TaxiBooking', selection)} />
-      <ActiveOrderStrip orders={activeOrders} />
+      {activeOrdersQuery.data ? (
+        <ActiveOrderStrip orders={activeOrdersQuery.data} />
+      ) : (
+        <ErrorBanner
+          error={activeOrdersQuery.error}
+          onRetry={() => void activeOrdersQuery.refetch()}
+        />
+      )}
       <PendingTransferCards />
       <PromoBanner />
     </MapLayout>

@@ -13,17 +13,16 @@ export function WalletPill(): ReactElement {
   const navigation = useAppNavigation();
   const { data: wallet } = useWalletQuery();
   const balance = wallet && formatVatu(wallet.balance);
+  const amountDue = wallet?.amountDue
+    ? t('wallet.amountDue.title', { amount: formatVatu(wallet.amountDue) })
+    : null;
   return (
     <Touchable
-      label={joinLabels(t('common.menu.wallet'), balance)}
+      label={joinLabels(t('common.menu.wallet'), balance, amountDue)}
       onPress={() => navigation.navigate('Wallet')}
       style={styles.pill}
     >
-      <Icon
-        icon={PAYMENT_METHOD_ICONS.wallet}
-        size={18}
-        color={wallet?.amountDue ? 'warning' : 'accent'}
-      />
+      <Icon icon={PAYMENT_METHOD_ICONS.wallet} size={18} color={amountDue ? 'warning' : 'accent'} />
       <Text weight="medium">{balance ?? t('common.menu.wallet')}</Text>
     </Touchable>
   );

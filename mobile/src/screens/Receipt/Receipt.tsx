@@ -3,11 +3,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Screen, SectionHeading, Text } from '../../components';
-import { PriceBreakdown } from '../../components/checkout';
+import { AmountDueBanner, PriceBreakdown } from '../../components/checkout';
 import { OrderDetails, ProviderCard } from '../../components/order';
 import { useAppNavigation } from '../../navigation';
 import { ReturnsSection } from '../Returns/ReturnsSection';
 import { NextStepButton } from './NextStepButton';
+import { getTotalLabelKey } from './outcome';
 import { OutcomeHeader } from './OutcomeHeader';
 import { RatingCard } from './RatingCard';
 import { SettlementCard } from './SettlementCard';
@@ -32,10 +33,11 @@ export function Receipt({ order, onRefresh }: ReceiptProps): ReactElement {
       <OutcomeHeader order={order} />
       {order.status === 'completed' && <RatingCard key={order.id} order={order} />}
       <SettlementCard order={order} />
+      {order.paymentMethod === 'cash' && order.cancelFee > 0 && <AmountDueBanner />}
       <ReturnsSection order={order} />
       <SectionHeading title={t('orders.details')} />
       <OrderDetails order={order} />
-      <PriceBreakdown price={order} />
+      <PriceBreakdown price={order} totalLabel={t(getTotalLabelKey(order))} />
       <ProviderCard provider={order.provider} />
       <ProviderCard provider={order.courier} />
       <Card padding="rows">

@@ -7,6 +7,7 @@ import { usePriceRows } from '../../components/checkout';
 import { useOrderText } from '../../components/order';
 import { useFormat } from '../../i18n';
 import { usePlatform } from '../../platform';
+import { getTotalLabelKey } from './outcome';
 import { useSettlementRows } from './useSettlementRows';
 
 function useReceiptText(order: Order): string {
@@ -19,7 +20,8 @@ function useReceiptText(order: Order): string {
     label: `${t('orders.quantity', { value: qty })} ${name}`,
     amount: qty * unitPrice,
   }));
-  const totalRow = { label: t('common.total'), amount: order.total };
+  const totalRow = { label: t(getTotalLabelKey(order)), amount: order.total };
+  const settlementLines = useSettlementRows(order).map(formatRow);
   const sections = [
     [
       joinDetails(t('common.appName'), t('receipt.title')),
@@ -32,7 +34,11 @@ function useReceiptText(order: Order): string {
       joinDetails(order.provider?.name, order.provider?.plate),
     ],
     [...itemRows, ...usePriceRows(order), totalRow].map(formatRow),
-    [...useSettlementRows(order).map(formatRow), t('receipt.footnote')],
+    [
+      ...settlementLines,
+      settlementLines.length === 0 && t('receipt.notCharged'),
+      t('receipt.footnote'),
+    ],
   ];
   return sections.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
 }

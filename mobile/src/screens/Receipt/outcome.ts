@@ -32,3 +32,8 @@ export function getOutcome({ status, service, cancelCause }: Order): Outcome {
     messageKey: cancelCause && `receipt.cancelled.causes.${cancelCause}`,
   };
 }
+
+/** The total of an order that was not completed is not what it cost. */
+export function getTotalLabelKey({ status }: Order): ParseKeys {
+  return status === 'completed' ? 'common.total' : 'receipt.originalTotal';
+}

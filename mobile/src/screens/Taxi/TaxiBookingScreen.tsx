@@ -5,7 +5,7 @@ import {
   AddressList,
   LocationBanner,
   TripCard,
-  useCurrentAddress,
+  useDefaultPickup,
   useKnownAddresses,
   type SelectedAddress,
 } from '../../components/address';
@@ -22,8 +22,8 @@ const SUGGESTION_COUNT = 3;
 
 export function TaxiBookingScreen({ route, navigation }: ScreenProps<'TaxiBooking'>): ReactElement {
   const { t } = useTranslation();
-  const currentAddress = useCurrentAddress();
-  const pickup = route.params.pickup ?? currentAddress;
+  const defaultPickup = useDefaultPickup();
+  const pickup = route.params.pickup ?? defaultPickup;
   const dropoff = route.params.dropoff ?? null;
   const hasBothStops = pickup !== null && dropoff !== null;
   const booking = useRideBooking(pickup, dropoff);

@@ -1,9 +1,10 @@
+import type { Order } from '@wantaem/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Column, Row, Text } from '../../components';
+import { useTrackedPosition, type PositionStatus } from '../../components/order';
 import { useFormat } from '../../i18n';
 import { createStyles, radii, spacing } from '../../theme';
-import { useTrackedPosition, type PositionStatus } from './useTrackedPosition';
 
 interface StatusPillProps {
   status: PositionStatus;
@@ -31,8 +32,9 @@ const StatusPill = memo(function StatusPill({ status, lastKnownAt }: StatusPillP
   );
 });
 
-export function PositionIndicator({ orderId }: { orderId: string }): ReactElement {
-  const { ping, status } = useTrackedPosition(orderId);
+export function PositionIndicator({ order }: { order: Order }): ReactElement | null {
+  const { ping, status } = useTrackedPosition(order);
+  if (!ping && status === 'live') return null;
   return <StatusPill status={status} lastKnownAt={status === 'live' ? undefined : ping?.at} />;
 }
 

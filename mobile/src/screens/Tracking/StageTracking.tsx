@@ -23,6 +23,7 @@ import {
 import { useFormat } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
+import { getRemainingAmount } from '../BankTransfer/transferState';
 import { OrderActions } from './OrderActions';
 import { PaymentRow } from './PaymentRow';
 import { StatusTimeline } from './StatusTimeline';
@@ -49,7 +50,7 @@ export function StageTracking({ order, ...screenProps }: StageTrackingProps): Re
           {transfer && (
             <Button
               label={t('tracking.openTransfer')}
-              trailingText={formatVatu(transfer.amount - transfer.receivedAmount)}
+              trailingText={formatVatu(getRemainingAmount(transfer))}
               onPress={() =>
                 navigation.navigate('BankTransfer', { transferId: transfer.id }, { pop: true })
               }

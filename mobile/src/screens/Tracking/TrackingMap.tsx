@@ -2,8 +2,8 @@ import type { Order } from '@wantaem/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStopMarkers } from '../../components/map/stopMarkers';
+import { useTrackedPosition } from '../../components/order';
 import { usePlatform, type MapPadding } from '../../platform';
-import { useTrackedPosition } from './useTrackedPosition';
 import { useTrackedRoute } from './useTrackedRoute';
 
 /** Each new object fits the map to the route again. */
@@ -18,7 +18,7 @@ interface TrackingMapProps {
 export function TrackingMap({ order, cameraRequest, padding }: TrackingMapProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
-  const { ping, status } = useTrackedPosition(order.id);
+  const { ping, status } = useTrackedPosition(order);
   const { nextStop, legPoints, remainingPath } = useTrackedRoute(order, ping);
   const camera = useMemo(
     () => ({ ...cameraRequest, points: legPoints }),

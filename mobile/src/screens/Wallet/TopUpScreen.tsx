@@ -56,6 +56,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>): ReactElement {
   );
   return (
     <Screen title={t('wallet.topUp')} footer={footer}>
+      <PendingTransferCards />
       <FormTextField
         control={control}
         name="amount"
@@ -98,7 +99,6 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>): ReactElement {
         />
       </Card>
       <TopUpPreview amount={amount ?? 0} />
-      <PendingTransferCards />
     </Screen>
   );
 }

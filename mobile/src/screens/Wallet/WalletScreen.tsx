@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWalletQuery, useWalletTransactionsQuery } from '../../api/queries/wallet';
 import {
-  Banner,
   EmptyState,
   PaginatedList,
   QueryState,
@@ -11,8 +10,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../components';
-import { calculateSuggestedTopUp } from '../../components/checkout';
-import { useFormat } from '../../i18n';
+import { AmountDueBanner, calculateSuggestedTopUp } from '../../components/checkout';
 import { useAppNavigation } from '../../navigation';
 import { radii } from '../../theme';
 import { PendingTransferCards } from '../BankTransfer/PendingTransferCards';
@@ -20,8 +18,6 @@ import { BalanceCard } from './BalanceCard';
 import { TransactionRow } from './TransactionRow';
 
 function WalletSummary({ balance, amountDue }: Wallet) {
-  const { t } = useTranslation();
-  const { formatVatu } = useFormat();
   const navigation = useAppNavigation();
   const suggestedAmount = amountDue > 0 ? calculateSuggestedTopUp(amountDue - balance) : undefined;
   return (
@@ -30,13 +26,7 @@ function WalletSummary({ balance, amountDue }: Wallet) {
         balance={balance}
         onTopUp={() => navigation.navigate('TopUp', { suggestedAmount })}
       />
-      {amountDue > 0 && (
-        <Banner
-          tone="warning"
-          title={t('wallet.amountDue.title', { amount: formatVatu(amountDue) })}
-          message={t('wallet.amountDue.message')}
-        />
-      )}
+      <AmountDueBanner />
     </>
   );
 }
@@ -77,7 +67,10 @@ export function WalletScreen(): ReactElement {
       savedAt={walletQuery.dataUpdatedAt}
       isScrollable={false}
     >
-      <QueryState query={walletQuery} skeleton={skeleton}>
+      <QueryState
+        query={{ ...walletQuery, refetch: transactionsQuery.refetch }}
+        skeleton={skeleton}
+      >
         {(wallet) => renderList(<WalletSummary {...wallet} />)}
       </QueryState>
     </Screen>

@@ -16,6 +16,7 @@ import {
 import { useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { spacing } from '../../theme';
+import { formatReference } from '../BankTransfer/transferState';
 import { DetailRow } from './DetailRow';
 import { RelatedOrder } from './RelatedOrder';
 import { getAmountColor, getTransactionIcon } from './transactionAppearance';
@@ -23,7 +24,7 @@ import { getAmountColor, getTransactionIcon } from './transactionAppearance';
 function TransactionDetail({ transaction }: { transaction: WalletTransaction }) {
   const { t } = useTranslation();
   const { formatSignedNumber, formatDateTime } = useFormat();
-  const { reason, amount, reference, balanceAfter, orderId } = transaction;
+  const { reason, amount, reference, balanceAfter, orderId, bankTransferId } = transaction;
   return (
     <>
       <Column gap="sm" style={styles.summary}>
@@ -44,7 +45,12 @@ function TransactionDetail({ transaction }: { transaction: WalletTransaction }) 
       </Column>
       <Card>
         <DetailRow label={t('wallet.detail.date')} value={formatDateTime(transaction.createdAt)} />
-        {reference ? <DetailRow label={t('bank.reference')} value={reference} /> : null}
+        {reference ? (
+          <DetailRow
+            label={t('bank.reference')}
+            value={bankTransferId ? formatReference(reference) : reference}
+          />
+        ) : null}
         {balanceAfter !== null && (
           <AmountRow label={t('wallet.detail.balanceAfter')} amount={balanceAfter} />
         )}
