@@ -1,8 +1,5 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
-// A zone other than Vanuatu's exposes any use of the device's zone.
-process.env.TZ = 'Europe/Paris';
-
 const { transform, transformIgnorePatterns } = expoPreset;
 
 // A zone other than Vanuatu's exposes any use of the device's zone.

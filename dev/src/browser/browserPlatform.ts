@@ -1,6 +1,7 @@
 import type { Platform } from '@wantaem/mobile/platform';
 import { createBrowserMapView } from '../map/browser/createBrowserMapView';
 import { DEV_PATHS } from '../protocol';
+import { useDeviceSettings } from './deviceSettings';
 import { showBanner } from './standIns/bannerStore';
 import { connectivity } from './standIns/connectivity';
 import { imagePicker } from './standIns/imagePicker';
@@ -18,5 +19,10 @@ export const browserPlatform: Platform = {
   imagePicker,
   connectivity,
   socialSignIn,
+  openSettings: () => {
+    useDeviceSettings.setState({ location: 'portVila', isPushDenied: false });
+    showBanner({ title: 'Phone settings', body: 'Location and notifications are now allowed.' });
+    return Promise.resolve();
+  },
   shareText: (text) => Promise.resolve(showBanner({ title: 'Shared', body: text })),
 };

@@ -6,7 +6,7 @@ import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
 import { DEV_PATHS } from '../protocol.ts';
 
-const identitySchema = z.object({ subject: z.string(), name: z.string(), email: z.string() });
+const identitySchema = z.object({ subject: z.string(), email: z.string() });
 const tokenRequestSchema = identitySchema.extend({ provider: socialProviderSchema });
 
 /** Stands in for Google and Facebook: issues an ID token for any identity, and accepts its own. */

@@ -38,7 +38,7 @@ export function createSession(
         if (current?.credentials === credentials) await tokenStore.save(nextTokens);
       },
       onRefused: async () => {
-        if (current?.credentials === credentials) await closeSession();
+        if (current?.credentials === credentials) await closeSession({ isRevoked: true });
       },
     });
     openCustomerStorage(customerId);
@@ -49,7 +49,7 @@ export function createSession(
     };
   }
 
-  async function closeSession(): Promise<void> {
+  async function closeSession({ isRevoked = false } = {}): Promise<void> {
     current?.stopPersistence();
     current = null;
     pendingCleanup = Promise.allSettled([
@@ -58,7 +58,7 @@ export function createSession(
       push.unregister(),
       Promise.resolve().then(() => imagePicker.discardPhotos()),
     ]);
-    useSessionStore.setState({ status: 'signedOut' });
+    useSessionStore.setState({ status: 'signedOut', isRevoked });
     clearMemory();
     await pendingCleanup;
   }

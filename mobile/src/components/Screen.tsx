@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStyles, sizes, spacing } from '../theme';
 import { BackButton } from './BackButton';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
@@ -45,12 +46,7 @@ export function Screen({
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       <Column style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <Row style={styles.titleRow}>
           {hasBackButton && <BackButton onPress={onBack} />}
@@ -82,7 +78,8 @@ export function Screen({
       ) : (
         <View style={{ height: insets.bottom }} />
       )}
-    </KeyboardAvoidingView>
+      <KeyboardSpacer />
+    </View>
   );
 }
 

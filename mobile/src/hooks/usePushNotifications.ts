@@ -5,11 +5,11 @@ import { usePlatform } from '../platform';
 import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
 import { usePushPermissionStore } from '../stores/pushPermissionStore';
 
-/** Returns this installation's `pushId`: null without notifications, undefined until it is known. */
-export function usePushNotifications(): string | null | undefined {
+/** Returns this installation's `pushId`, or null while it is not registered. */
+export function usePushNotifications(): string | null {
   const { push } = usePlatform();
   const isEnabled = usePreferencesStore((state) => state.areNotificationsEnabled);
-  const [registeredId, setRegisteredId] = useState<string | null>();
+  const [registeredId, setRegisteredId] = useState<string | null>(null);
   const pushId = isEnabled ? registeredId : null;
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function usePushNotifications(): string | null | undefined {
     });
     return () => {
       isCurrent = false;
-      setRegisteredId(undefined);
+      setRegisteredId(null);
     };
   }, [push, isEnabled]);
 

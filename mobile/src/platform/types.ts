@@ -31,7 +31,6 @@ export type LocationResult =
 
 export interface LocationService {
   getCurrentPosition(): Promise<LocationResult>;
-  openSettings(): Promise<void>;
 }
 
 export interface Photo {
@@ -72,5 +71,7 @@ export interface Platform {
   imagePicker: ImagePicker;
   connectivity: Connectivity;
   socialSignIn: SocialSignIn;
+  /** Opens the app's page in the system settings, where permissions are changed. */
+  openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
 }

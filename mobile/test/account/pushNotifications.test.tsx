@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryKeys } from '../../src/api/queryKeys';
 import { useProfileSync } from '../../src/hooks/useProfileSync';
 import { usePushNotifications } from '../../src/hooks/usePushNotifications';
 import { navigationRef } from '../../src/navigation';
@@ -14,17 +15,16 @@ function SettingsWithPush(props) {
   return <SettingsScreen {...props} />;
 }
 
-async function renderSettings(installationId = 'push-1') {
+async function renderSettings(installationId = 'push-1', platform = createFakePlatform()) {
   const { user } = createAuthResult();
-  const platform = createFakePlatform();
   platform.push.register.mockResolvedValue(installationId);
-  await renderScreen(SettingsWithPush, {
+  const { queryClient } = await renderScreen(SettingsWithPush, {
     platform,
     routeNames: ['Ticket', 'BankTransfer', 'OrderTracking', 'Wallet'],
     routes: { 'PATCH /me': ({ body }) => ({ ...Object.assign(user, body) }) },
   });
   await waitFor(() => expect(user.pushId).toBe(installationId));
-  return { user, push: platform.push };
+  return { user, queryClient, push: platform.push };
 }
 
 const receiveNotification = (pushId) =>
@@ -74,6 +74,32 @@ it.each([
   const [handleTap] = push.onMessage.mock.lastCall;
   await act(() => handleTap(notification));
   expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+});
+
+it('opens the notification that launched the app', async () => {
+  const platform = createFakePlatform();
+  platform.push.onMessage.mockImplementation((handleTap) => void handleTap({ orderId: 'o' }));
+  await renderSettings('push-1', platform);
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'OrderTracking' });
+});
+
+it('opens one screen per order', async () => {
+  const { push } = await renderSettings();
+  const [handleTap] = push.onMessage.mock.lastCall;
+  for (const orderId of ['first', 'first', 'second']) await act(() => handleTap({ orderId }));
+  expect(navigationRef.getRootState().routes.slice(2)).toMatchObject([
+    { params: { orderId: 'first' } },
+    { params: { orderId: 'second' } },
+  ]);
+});
+
+it('keeps the pushId of another phone while this one has no notifications', async () => {
+  const { user, queryClient } = await renderSettings(null);
+  user.pushId = 'other-phone';
+  await act(() => queryClient.setQueryData(queryKeys.profile, { ...user }));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Bislama' }));
+  await waitFor(() => expect(user.language).toBe('bi'));
+  expect(user.pushId).toBe('other-phone');
 });
 
 it('saves the chosen language to the profile', async () => {

@@ -100,7 +100,7 @@ describe('token refresh', () => {
       },
     });
     await expect(api.get('/wallet')).rejects.toMatchObject({ code: 'INVALID_REFRESH_TOKEN' });
-    expect(useSessionStore.getState().status).toBe('signedOut');
+    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isRevoked: true });
     expect(await platform.tokenStore.load()).toBeNull();
   });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { usePagedQuery } from '../../src/api/usePagedQuery';
 import { ErrorBoundary, PaginatedList, Screen, Text } from '../../src/components';
 import { useConnectionStore } from '../../src/stores/connectionStore';
@@ -19,7 +20,7 @@ const SECOND_PAGE = {
 const ERROR_RESPONSE = createErrorResponse('RATE_LIMITED');
 
 function ListScreen() {
-  const query = usePagedQuery({ queryKey: ['entries'], path: '/entries' });
+  const query = usePagedQuery({ queryKey: ['tickets'], path: '/entries' });
   return (
     <Screen title="Entries" isScrollable={false} savedAt={query.dataUpdatedAt}>
       <PaginatedList
@@ -82,11 +83,40 @@ describe('PaginatedList', () => {
       jest.fn().mockReturnValueOnce(FIRST_PAGE).mockReturnValue(ERROR_RESPONSE),
     );
     await screen.findByText('first');
-    await act(() => queryClient.refetchQueries({ queryKey: ['entries'] }));
+    await act(() => queryClient.refetchQueries({ queryKey: ['tickets'] }));
     await disconnectDevice();
 
     expect(await screen.findByText(/Last updated .*\d\d:\d\d/)).toBeOnTheScreen();
     expect(screen.getByText('first')).toBeOnTheScreen();
+  });
+});
+
+describe('Screen', () => {
+  it('warns of outdated data after a failed refetch until a retry succeeds', async () => {
+    const handler = jest.fn().mockReturnValue({ ...FIRST_PAGE, nextCursor: null });
+    const { queryClient } = await renderList(handler);
+    await screen.findByText('first');
+
+    handler.mockReturnValue(createErrorResponse('SERVICE_UNAVAILABLE'));
+    await act(() => void queryClient.refetchQueries({ queryKey: ['tickets'] }));
+    await screen.findByText(/may be out of date/);
+    expect(screen.getByText('first')).toBeOnTheScreen();
+
+    handler.mockReturnValue(SECOND_PAGE);
+    await pressRetry();
+    await screen.findByText('second');
+    expect(screen.queryByText(/may be out of date/)).toBeNull();
+  });
+
+  it('avoids a keyboard that was open before it mounted', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce({ height: 300 });
+    await renderList(() => SECOND_PAGE);
+    await screen.findByText('second');
+    expect(screen.getByTestId('keyboard-spacer')).toHaveStyle({ height: 300 });
+
+    await act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(screen.getByTestId('keyboard-spacer')).toHaveStyle({ height: 0 });
   });
 });
 

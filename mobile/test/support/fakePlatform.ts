@@ -19,7 +19,6 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): Platform 
     },
     location: {
       getCurrentPosition: jest.fn(async () => ({ status: 'unavailable' })),
-      openSettings: jest.fn(async () => {}),
     },
     imagePicker: {
       pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
@@ -27,6 +26,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): Platform 
     },
     connectivity: { subscribe: jest.fn(() => () => {}) },
     socialSignIn: { providers: [], signIn: jest.fn(async () => null) },
+    openSettings: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     ...overrides,
   };

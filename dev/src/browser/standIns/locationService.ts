@@ -2,7 +2,6 @@ import { PORT_VILA } from '@wantaem/domain';
 import type { LocationResult, LocationService } from '@wantaem/mobile/platform';
 import type { DeviceSettings } from '../../protocol';
 import { useDeviceSettings } from '../deviceSettings';
-import { showBanner } from './bannerStore';
 
 const SYDNEY = { lat: -33.8688, lng: 151.2093 };
 
@@ -15,9 +14,4 @@ const RESULTS: Record<DeviceSettings['location'], Promise<LocationResult>> = {
 
 export const locationService: LocationService = {
   getCurrentPosition: () => RESULTS[useDeviceSettings.getState().location],
-  openSettings: () => {
-    useDeviceSettings.setState({ location: 'portVila', isPushDenied: false });
-    showBanner({ title: 'Phone settings', body: 'Location and notifications are now allowed.' });
-    return Promise.resolve();
-  },
 };

@@ -31,7 +31,7 @@ export const socialSignIn: SocialSignIn = {
     );
     useConsentRequest.setState(null);
     if (!isGranted) return null;
-    const identity = { provider, subject: getSubject(), ...SOCIAL_ACCOUNTS[provider] };
+    const identity = { provider, subject: getSubject(), email: SOCIAL_ACCOUNTS[provider].email };
     const response = await postJson(DEV_PATHS.identityTokens, identity);
     return { provider, idToken: await response.text() };
   },

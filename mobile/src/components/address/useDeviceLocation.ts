@@ -51,7 +51,7 @@ export function useDeviceLocation(): DeviceLocation & DeviceLocationActions {
     openSettings: () => {
       // A stale query is refetched on return to the foreground, when permission may have changed.
       void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-      void platform.location.openSettings();
+      void platform.openSettings();
     },
   };
 }

@@ -76,7 +76,7 @@ export function PhotoPicker({ photo, onChange, isDisabled }: PhotoPickerProps): 
           message={t(`checkout.photo.denied.${picker.variables}`)}
           action={{
             label: t('common.menu.settings'),
-            onPress: () => void platform.location.openSettings(),
+            onPress: () => void platform.openSettings(),
           }}
         />
       )}

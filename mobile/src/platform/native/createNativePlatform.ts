@@ -1,13 +1,13 @@
 import Constants from 'expo-constants';
-import { Platform as NativePlatform, Share } from 'react-native';
+import { Linking, Platform as NativePlatform, Share } from 'react-native';
 import * as z from 'zod';
 import type { Platform } from '../types';
+import { createExpoLocationService } from './createExpoLocationService';
 import { createMapboxMapView } from './createMapboxMapView';
 import { createNetInfoConnectivity } from './createNetInfoConnectivity';
 import { createNotifeePushService } from './createNotifeePushService';
 import { createOidcSignIn } from './createOidcSignIn';
 import { expoImagePicker } from './expoImagePicker';
-import { expoLocationService } from './expoLocationService';
 import { secureTokenStore } from './secureTokenStore';
 
 /** The `extra` field of app.config.ts. */
@@ -30,13 +30,14 @@ export function createNativePlatform(): Platform {
     MapView: createMapboxMapView(settings.mapboxAccessToken),
     tokenStore: secureTokenStore,
     push: createNotifeePushService(),
-    location: expoLocationService,
+    location: createExpoLocationService(),
     imagePicker: expoImagePicker,
     connectivity: createNetInfoConnectivity(settings.apiUrl),
     socialSignIn: createOidcSignIn({
       applicationId: settings.applicationId,
       clientIds: { google: googleClientId, facebook: settings.facebookAppId },
     }),
+    openSettings: () => Linking.openSettings(),
     shareText: async (message) => {
       await Share.share({ message });
     },

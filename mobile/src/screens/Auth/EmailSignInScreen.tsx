@@ -72,7 +72,7 @@ export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): R
         onSubmitEditing={() => void submitForm()}
       />
       <ErrorBanner error={authMutation.error} />
-      {mode === 'login' && config?.isPasswordResetAvailable && (
+      {mode === 'login' && config?.isPasswordResetAvailable !== false && (
         <Button
           isCompact
           variant="plain"

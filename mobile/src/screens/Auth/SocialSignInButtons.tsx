@@ -5,14 +5,14 @@ import { useSocialSignInMutation } from '../../api/queries/auth';
 import { Button, ErrorBanner, Row } from '../../components';
 import { usePlatform } from '../../platform';
 
-/** Offers the providers that both this build and the server are configured for. */
+/** Offers this build's providers, except those that the server is known to refuse. */
 export function SocialSignInButtons(): ReactElement | null {
   const { t } = useTranslation();
   const { socialSignIn } = usePlatform();
   const { data: config } = useAppConfigQuery();
   const signInMutation = useSocialSignInMutation();
-  const providers = socialSignIn.providers.filter((provider) =>
-    config?.signInMethods.includes(provider),
+  const providers = socialSignIn.providers.filter(
+    (provider) => config?.signInMethods.includes(provider) ?? true,
   );
   if (providers.length === 0) return null;
   return (

@@ -5,10 +5,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Chip, Column, Logo, OfflineBanner, Row, Text, Touchable } from '../../components';
+import {
+  Banner,
+  Button,
+  Chip,
+  Column,
+  Logo,
+  OfflineBanner,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import type { ScreenProps } from '../../navigation';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { SocialSignInButtons } from './SocialSignInButtons';
 import { WelcomeBackground } from './WelcomeBackground';
@@ -19,6 +30,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const selectedLanguage = usePreferencesStore((state) => state.language);
+  const isSessionRevoked = useSessionStore((state) => state.isRevoked);
   return (
     <>
       <WelcomeBackground />
@@ -48,6 +60,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           {t('auth.welcome.mapAttribution')}
         </Text>
         <OfflineBanner />
+        {isSessionRevoked && <Banner message={t('auth.welcome.sessionRevoked')} />}
         <Column gap="sm" style={styles.introduction}>
           <Logo size={84} />
           <Text role="heading" variant="display">

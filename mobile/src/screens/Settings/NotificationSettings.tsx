@@ -28,7 +28,7 @@ export function NotificationSettings(): ReactElement {
           message={t('settings.notifications.denied')}
           action={{
             label: t('settings.notifications.openSettings'),
-            onPress: () => void platform.location.openSettings(),
+            onPress: () => void platform.openSettings(),
           }}
         />
       )}
