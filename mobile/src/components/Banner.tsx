@@ -34,7 +34,7 @@ export function Banner({
       {icon && <Icon icon={icon} size={18} color={foreground} />}
       <View style={styles.content}>
         {title ? (
-          <Text weight="medium" color={foreground} style={styles.text}>
+          <Text weight="semibold" color={foreground} style={styles.text}>
             {title}
           </Text>
         ) : null}

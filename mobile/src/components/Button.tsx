@@ -37,7 +37,10 @@ function useButtonColors(variant: ButtonVariant | 'disabled'): {
     secondary: { foreground: 'text', background: neutralColor },
     danger: tones.danger,
     plain: { foreground: 'accent' },
-    disabled: { foreground: 'textSecondary', background: neutralColor },
+    disabled: {
+      foreground: 'textSecondary',
+      background: scheme === 'dark' ? neutralColor : 'border',
+    },
   } as const;
   return colorsByVariant[variant];
 }

@@ -88,6 +88,7 @@ export function PaginatedList<Item>({
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       windowSize={5}
       initialNumToRender={6}
       onEndReachedThreshold={1}

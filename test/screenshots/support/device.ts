@@ -13,6 +13,10 @@ const TIMEOUT_MS = 45_000;
 export type OpenApp = (options: AppOptions) => Promise<Page>;
 export type Role = Parameters<Page['getByRole']>[0];
 
+export function isApiRequest(request: Request) {
+  return request.resourceType() === 'xhr';
+}
+
 /** The app in one pass. A `name` is a translation key, or literal text such as a dish's name. */
 export class Device {
   page: Page;
@@ -86,7 +90,7 @@ export class Device {
     const skeletonLabel = isLoading ? null : this.translations.get('common.loading');
     const listPendingUrls = () =>
       [...this.pendingRequests]
-        .filter((request) => !isLoading || request.resourceType() !== 'xhr')
+        .filter((request) => !isLoading || !isApiRequest(request))
         .map((request) => request.url());
     do {
       await expect.poll(listPendingUrls, { timeout: TIMEOUT_MS }).toEqual([]);
