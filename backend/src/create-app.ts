@@ -6,6 +6,7 @@ import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } f
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module.ts';
 import { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts';
+import { preventCaching } from './common/caching.ts';
 import { Clock } from './common/clock.ts';
 import { ErrorFilter } from './common/error.filter.ts';
 import { createLogger, createNestLogger, createRequestLogger, LOGGER } from './common/logger.ts';
@@ -59,6 +60,7 @@ export async function createApp(
     contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'" } }),
     strictTransportSecurity(),
     xContentTypeOptions(),
+    preventCaching,
     compression(),
   );
   app.useBodyParser('json', { limit: '256kb' });

@@ -15,6 +15,7 @@ import {
   type SlotDayQuery,
   type SlotQuery,
 } from '@wantaem/domain';
+import { Cacheable } from '../common/caching.ts';
 import { IdParam, Returns, ReturnsPage } from '../common/route-decorators.ts';
 import { Database } from '../database/database.ts';
 import { BookingsService } from './bookings.service.ts';
@@ -29,6 +30,7 @@ export class OffersController {
   ) {}
 
   @Get()
+  @Cacheable()
   @ReturnsPage(serviceOfferSchema)
   listOffers(
     @Query({ schema: catalogQuerySchema }) query: CatalogQuery,
@@ -43,6 +45,7 @@ export class OffersController {
   }
 
   @Get(':id')
+  @Cacheable()
   @Returns(serviceOfferSchema)
   async getOffer(@IdParam() id: string): Promise<ServiceOffer> {
     return mapOffer(await this.offers.getOffer(this.database, id));

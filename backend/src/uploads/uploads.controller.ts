@@ -17,7 +17,6 @@ export class UploadsController {
 
   @Get('photos/:id')
   @AllowRoles('customer', 'operator')
-  @Header('Cache-Control', 'private, no-store')
   async getPhoto(
     @CurrentPrincipal() principal: Principal,
     @IdParam() id: string,

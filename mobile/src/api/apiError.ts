@@ -24,9 +24,14 @@ const CODES_BY_STATUS: Partial<Record<number, ClientErrorCode>> = {
   504: 'TIMEOUT',
 };
 
-export function convertAxiosError({ code, message, response }: AxiosError): ApiError {
+export function convertAxiosError(
+  { code, config, message, response }: AxiosError,
+  elapsedMs: number,
+): ApiError {
   if (!response?.status) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'NETWORK', message);
+    // React Native on Android reports an expired timeout as a network error.
+    const isTimeout = code === AxiosError.ETIMEDOUT || elapsedMs >= (config?.timeout ?? Infinity);
+    return new ApiError(isTimeout ? 'TIMEOUT' : 'NETWORK', message);
   }
   const { data: body } = apiErrorBodySchema.safeParse(response.data);
   return body

@@ -25,15 +25,15 @@ export function createTransport(apiUrl: string): SendRequest {
   });
 
   async function sendRequest<Result>({ isIdempotent, ...config }: HttpRequest): Promise<Result> {
+    const sentAtMs = Date.now();
     try {
-      const sentAtMs = Date.now();
       const { data, headers } = await http.request<Result>(config);
       synchronizeClock(String(headers.date), sentAtMs);
       useConnectionStore.setState({ isServerReachable: true });
       return data;
     } catch (cause) {
       if (!isAxiosError(cause) || config.signal?.aborted) throw cause;
-      const error = convertAxiosError(cause);
+      const error = convertAxiosError(cause, Date.now() - sentAtMs);
       if (isIdempotent && isTransientError(error)) {
         await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
         return sendRequest(config);

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { MutationObserver } from '@tanstack/react-query';
 import { selectIsOffline, useConnectionStore } from '../../src/stores/connectionStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
@@ -31,6 +32,17 @@ describe('retries', () => {
     expect(server.getRequests('GET /wallet').map(({ timeout }) => timeout)).toEqual([
       10_000, 10_000,
     ]);
+    expect(getIsOffline()).toBe(false);
+  });
+
+  it('stays online when Android reports the timeout as a network error', async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    const failAtTimeout = (config) => {
+      jest.setSystemTime(Date.now() + config.timeout);
+      return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    };
+    const { api } = await startSignedInApi({ routes: { 'GET /wallet': failAtTimeout } });
+    await expect(api.get('/wallet')).rejects.toMatchObject({ code: 'TIMEOUT' });
     expect(getIsOffline()).toBe(false);
   });
 

@@ -94,3 +94,17 @@ it('delivers the press that launched the app once, to a handler that is added la
   await flushPromises();
   expect(handler.mock.calls).toEqual([[event]]);
 });
+
+it("replaces an order's notification, and delivers the press of each one", async () => {
+  const push = createNotifeePushService();
+  const handler = jest.fn();
+  push.onMessage(handler);
+  const [sendEvent] = notifee.onForegroundEvent.mock.lastCall;
+
+  for (const id of ['n-1', 'n-2']) {
+    const notification = await displayEvent(push, { ...event, id });
+    expect(notification.id).toBe('order-1');
+    sendEvent({ type: EventType.PRESS, detail: { notification } });
+  }
+  expect(handler.mock.calls).toMatchObject([[{ id: 'n-1' }], [{ id: 'n-2' }]]);
+});

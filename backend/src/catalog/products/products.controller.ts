@@ -7,6 +7,7 @@ import {
   type Page,
   type Product,
 } from '@wantaem/domain';
+import { Cacheable } from '../../common/caching.ts';
 import { IdParam, Returns, ReturnsPage } from '../../common/route-decorators.ts';
 import { ProductsService } from './products.service.ts';
 
@@ -15,6 +16,7 @@ export class ProductsController {
   constructor(private readonly products: ProductsService) {}
 
   @Get()
+  @Cacheable()
   @ReturnsPage(productSchema)
   listProducts(@Query({ schema: catalogQuerySchema }) query: CatalogQuery): Promise<Page<Product>> {
     return this.products.listProducts(query);
@@ -27,6 +29,7 @@ export class ProductsController {
   }
 
   @Get(':id')
+  @Cacheable()
   @Returns(productSchema)
   getProduct(@IdParam() id: string): Promise<Product> {
     return this.products.getProduct(id);

@@ -52,7 +52,6 @@ export function CodeField({ value, error, onChange, onComplete }: CodeFieldProps
         </Row>
         <Input
           autoFocus
-          caretHidden
           aria-label={t('auth.code.label')}
           inputMode="numeric"
           autoComplete="one-time-code"

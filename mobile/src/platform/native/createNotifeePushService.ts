@@ -40,7 +40,8 @@ async function registerInstallation(): Promise<string | null> {
 async function displayNotification(event: NotificationEvent): Promise<void> {
   const body = escapeText(event.body);
   await notifee.displayNotification({
-    id: event.id,
+    // An order's new status replaces its previous one in the notification tray.
+    id: event.orderId ?? event.id,
     title: escapeText(event.title),
     body,
     data: { event: JSON.stringify(event) },
@@ -58,8 +59,8 @@ async function displayNotification(event: NotificationEvent): Promise<void> {
 /** Call it while the entry module loads, because notifee needs its background handler by then. */
 export function createNotifeePushService(): PushService {
   const handlers = new Set<(event: NotificationEvent) => void>();
+  const pressedEventIds = new Set<string>();
   let pendingEvent: NotificationEvent | null = null;
-  let lastPressedId: string | undefined;
 
   function deliverPendingEvent(): void {
     const event = pendingEvent;
@@ -70,10 +71,12 @@ export function createNotifeePushService(): PushService {
 
   function handlePress(notification?: Notification): void {
     const json = notification?.data?.event;
-    // A press that launches the app is both an event and the initial notification.
-    if (typeof json !== 'string' || notification?.id === lastPressedId) return;
-    lastPressedId = notification?.id;
-    pendingEvent = JSON.parse(json) as NotificationEvent;
+    if (typeof json !== 'string') return;
+    const event = JSON.parse(json) as NotificationEvent;
+    // A press that launches the app is an event, and remains the initial notification.
+    if (pressedEventIds.has(event.id)) return;
+    pressedEventIds.add(event.id);
+    pendingEvent = event;
     deliverPendingEvent();
   }
 
