@@ -75,7 +75,9 @@ it.each([
 ])('blocks the order with "%s"', async (message, routes) => {
   await renderCheckout([createLine('Curry')], routes);
   await screen.findByText(message);
-  expect(await screen.findByRole('button', { name: 'Place order, 700 VUV' })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: 'Place order, 700 VUV', busy: false }),
+  ).toBeDisabled();
 });
 
 it('unblocks the order when the quantity is lowered to the stock', async () => {
@@ -85,7 +87,9 @@ it('unblocks the order when the quantity is lowered to the stock', async () => {
   });
   await screen.findByText('Drum: only 2 left. Lower the quantity.');
   await fireEvent.press(screen.getByRole('button', { name: 'Decrease Drum' }));
-  expect(await screen.findByRole('button', { name: 'Place order, 1,200 VUV' })).toBeEnabled();
+  expect(
+    await screen.findByRole('button', { name: 'Place order, 1,200 VUV', busy: false }),
+  ).toBeEnabled();
 });
 
 it('names a product that returns 404', async () => {

@@ -16,7 +16,7 @@ const PLACE_ORDER = 'Place order, 800 VUV';
 async function openCheckout(state = {}) {
   const backend = createFakeBackend(state);
   const harness = await openScreen(backend);
-  await screen.findByRole('button', { name: PLACE_ORDER });
+  await screen.findByRole('button', { name: PLACE_ORDER, busy: false });
   return { ...harness, ...backend };
 }
 
@@ -55,7 +55,27 @@ describe('the total', () => {
   });
 });
 
+it.each([
+  [800, /^Wallet/],
+  [799, /^Cash/],
+])('preselects a method that can pay 800 with a balance of %i', async (balance, name) => {
+  await openCheckout({ balance });
+  expect(screen.getByRole('radio', { name })).toBeChecked();
+  expect(getPlaceOrderButton()).toBeEnabled();
+});
+
 describe('ordering is blocked', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('for the second press of the double tap that opened the checkout', async () => {
+    jest.useFakeTimers();
+    await openScreen(createFakeBackend());
+    await act(() => jest.advanceTimersByTimeAsync(400));
+    expect(screen.getByRole('button', { name: PLACE_ORDER })).toBeDisabled();
+    await act(() => jest.advanceTimersByTimeAsync(400));
+    expect(getPlaceOrderButton()).toBeEnabled();
+  });
+
   it('while offline', async () => {
     await openCheckout();
     await act(() => useConnectionStore.setState({ isDeviceOnline: false }));

@@ -158,6 +158,6 @@ describe('sendAttempt', () => {
       await expect(sendAttempt(services, 'topUp', { amount: 1000 })).rejects.toThrow('SQLITE_FULL');
     });
     expect(backend.state.topUpCount).toBe(0);
-    expect(await screen.findByRole('button', { name: PLACE_ORDER })).toBeEnabled();
+    expect(await screen.findByRole('button', { name: PLACE_ORDER, busy: false })).toBeEnabled();
   });
 });

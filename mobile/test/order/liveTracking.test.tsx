@@ -150,3 +150,17 @@ test.each([
   await sendPing(PICKUP.lat + 0.0003);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('zooms in on the pickup once, when the driver is close to it', async () => {
+  await startTracking('driver_arriving');
+  await sendPing(PICKUP.lat + 0.003);
+  const { camera } = getMapProps();
+  expect(camera.points.map(({ lat }) => lat - PICKUP.lat)).toEqual([
+    expect.closeTo(-0.0031, 4),
+    expect.closeTo(0.0031, 4),
+  ]);
+
+  await advanceTime(2000);
+  await sendPing(PICKUP.lat + 0.001);
+  expect(getMapProps().camera).toBe(camera);
+});

@@ -13,7 +13,7 @@ export function DeliveryAddressChip(): ReactElement {
     <Chip
       icon={MapPin}
       trailingIcon={ChevronDown}
-      label={address ? getAddressName(address) : t('addresses.choose')}
+      label={address ? getAddressName(address) : t('addresses.chooseShort')}
       accessibilityHint={t('addresses.choose')}
       onPress={useDeliveryAddressPicker()}
       style={{ maxWidth: '52%' }}

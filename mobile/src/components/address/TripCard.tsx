@@ -24,7 +24,7 @@ function StopRow({ purpose, address, onSelect }: StopRowProps) {
   const isMainPrompt = !address && purpose === 'dropoff';
   return (
     <Touchable
-      label={address ? joinLabels(t(`addresses.stops.${purpose}`), text) : text}
+      label={address ? joinLabels(t(`addresses.stops.${purpose}`), text, address.notes) : text}
       onPress={() => openAddressPicker({ purpose, address, onSelect })}
       style={styles.row}
     >

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, sizes, spacing } from '../../theme';
 import { TouchableCard } from '../Card';
 import { Icon } from '../Icon';
@@ -18,9 +18,13 @@ import { PaymentMethodPicker } from './PaymentMethodPicker';
 import { PaymentNotice } from './PaymentNotice';
 import type { Checkout } from './useCheckout';
 
+/** In a narrower window the longest labels share one row only without the chevron. */
+const MIN_CHEVRON_WINDOW_WIDTH = 350;
+
 /** The payment section in one row, for a panel over the map. */
 export function CompactPaymentSection({ checkout }: { checkout: Checkout }): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'method' | 'coupon' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const { service, paymentMethod, couponCode, isPlacing } = checkout;
@@ -36,7 +40,7 @@ export function CompactPaymentSection({ checkout }: { checkout: Checkout }): Rea
         >
           <Icon icon={PAYMENT_METHOD_ICONS[paymentMethod]} size={18} />
           <Text style={styles.label}>{methodName}</Text>
-          <Icon icon={ChevronDown} size={16} />
+          {width >= MIN_CHEVRON_WINDOW_WIDTH && <Icon icon={ChevronDown} size={16} />}
         </TouchableCard>
         <TouchableCard
           label={
@@ -77,7 +81,7 @@ const styles = StyleSheet.create({
     minWidth: '42%',
     maxWidth: '100%',
     minHeight: sizes.roundButton,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },

@@ -72,7 +72,7 @@ export function CouponCard({
 const useStyles = createStyles(({ colors }) => ({
   card: { flexDirection: 'row', minHeight: 84 },
   value: {
-    width: 104,
+    minWidth: 104,
     justifyContent: 'center',
     padding: spacing.sm,
     backgroundColor: colors.accentSurface,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
+import { useIsInDoubleTapInterval } from '../../hooks/useIsInDoubleTapInterval';
 import { useFormat } from '../../i18n';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
@@ -28,6 +29,7 @@ export function PlaceOrderButton({
   const error = hasErrorCode(checkout.error, 'PRICE_CHANGED') ? null : checkout.error;
   const total = quote && !isQuoting ? formatVatu(quote.total) : undefined;
   const isBlocked = isDisabled || !canPlaceOrder;
+  const isInDoubleTapInterval = useIsInDoubleTapInterval();
   return (
     <Column gap="sm">
       <AttemptBanner />
@@ -35,7 +37,7 @@ export function PlaceOrderButton({
       <Button
         label={label ?? t('checkout.placeOrder')}
         trailingText={total}
-        isLoading={isPlacing || isQuoting}
+        isLoading={isPlacing || isQuoting || isInDoubleTapInterval}
         isDisabled={isBlocked}
         onPress={placeOrder}
       />

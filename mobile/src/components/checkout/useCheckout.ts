@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { ApiError } from '../../api/apiError';
 import { useQuoteQuery } from '../../api/queries/checkout';
 import { useWalletQuery } from '../../api/queries/wallet';
-import { useCheckoutStore } from '../../stores/checkoutStore';
+import { setPaymentMethod, useCheckoutStore } from '../../stores/checkoutStore';
 import { findPaymentIssue, type PaymentIssue } from './paymentIssue';
 import { useAttempt } from './useAttempt';
 
@@ -36,7 +36,6 @@ export function useCheckout(orderInput: OrderInput | null): Checkout {
   const service = orderInput?.service;
   const { data: wallet } = useWalletQuery();
   const preferences = useCheckoutStore();
-  const paymentMethod = preferences.paymentMethod ?? (wallet?.balance ? 'wallet' : 'cash');
   const couponCode = (service && preferences.couponCodes[service]) ?? null;
   const input = orderInput && { ...orderInput, couponCode };
 
@@ -45,6 +44,8 @@ export function useCheckout(orderInput: OrderInput | null): Checkout {
   const quote = quoteQuery.isSuccess && !quoteQuery.isPlaceholderData ? quoteQuery.data : undefined;
   const previousQuote = quoteQuery.isPlaceholderData && isQuoting ? quoteQuery.data : undefined;
   const displayedQuote = quote ?? previousQuote;
+  const isCoveredByWallet = !!wallet?.balance && wallet.balance >= (displayedQuote?.total ?? 0);
+  const paymentMethod = preferences.paymentMethod ?? (isCoveredByWallet ? 'wallet' : 'cash');
 
   const { sendRequest, isPending, isBlocked, failure, clearFailure } = useAttempt('order');
   // The order's own debit can reach the wallet before its response reaches the app.
@@ -74,6 +75,8 @@ export function useCheckout(orderInput: OrderInput | null): Checkout {
     isPlacing: isPending,
     placeOrder: () => {
       if (!input || !canPlaceOrder) return;
+      // A default method would otherwise change with the order's own debit, or with a new price.
+      setPaymentMethod(paymentMethod);
       // The quote omits a rejected coupon, so the order is exactly the one that was priced.
       sendRequest({
         ...input,

@@ -12,9 +12,8 @@ export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: activeOrders } = useOrdersQuery({ state: 'active' });
-  const [state, setState] = useState<(typeof ORDER_STATES)[number]>(
-    activeOrders?.length === 0 ? 'past' : 'active',
-  );
+  const [selectedState, setSelectedState] = useState<(typeof ORDER_STATES)[number]>();
+  const state = selectedState ?? (activeOrders?.length === 0 ? 'past' : 'active');
   const [service, setService] = useState<Service>();
   const query = useOrdersQuery({ state, service });
   return (
@@ -28,7 +27,7 @@ export function OrdersScreen(): ReactElement {
             label={t('common.menu.orders')}
             options={ORDER_STATES.map((value) => ({ value, label: t(`orders.tabs.${value}`) }))}
             value={state}
-            onChange={setState}
+            onChange={setSelectedState}
           />
           <ChipRow
             label={t('orders.filter')}

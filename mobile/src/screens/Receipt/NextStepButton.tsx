@@ -1,5 +1,6 @@
 import type { Order } from '@wantaem/domain';
 import type { ParseKeys } from 'i18next';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
@@ -43,11 +44,5 @@ export function NextStepButton({ order }: { order: Order }): ReactElement {
   const nextStep = getNextStep(order, useAppNavigation());
   if (!nextStep) return <OrderAgainButton order={order} />;
   const [labelKey, onPress] = nextStep;
-  return (
-    <Button
-      variant={order.status === 'completed' ? 'secondary' : 'primary'}
-      label={t(labelKey)}
-      onPress={onPress}
-    />
-  );
+  return <Button icon={RotateCcw} label={t(labelKey)} onPress={onPress} />;
 }

@@ -31,7 +31,7 @@ export function TripMap({ pickup, dropoff, route, padding }: TripMapProps): Reac
   const midpoint = route?.path[Math.floor(route.path.length / 2)];
   if (midpoint) {
     const text = joinDetails(formatDistance(route.distanceKm), formatDuration(route.minutes));
-    markers.push({ id: 'summary', kind: 'label', position: midpoint, text });
+    markers.unshift({ id: 'summary', kind: 'label', position: midpoint, text });
   }
 
   return (

@@ -5,18 +5,16 @@ import {
   POLICY,
   type Order,
 } from '@wantaem/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../../api/apiError';
 import { useCancelOrderMutation } from '../../api/queries/orders';
 import { getServerTime } from '../../api/serverClock';
 import { Banner, Button, ConfirmSheet, Sheet, Text } from '../../components';
+import { useIsInDoubleTapInterval } from '../../hooks/useIsInDoubleTapInterval';
 import { useFormat } from '../../i18n';
 import { useIsOffline } from '../../stores/connectionStore';
 import { CancellationAmounts } from './CancellationAmounts';
-
-/** The confirmation appears where the last press was, so a double tap must not reach it. */
-const CONFIRMATION_DELAY_MS = 600;
 
 const SUBJECTS = {
   taxi: 'ride',
@@ -38,11 +36,7 @@ export function CancellationSheet({ order, onClose }: CancellationSheetProps): R
   const cancellation = useCancelOrderMutation(order.id);
   // The fee rises only after the server has refused the one shown, never just before a press.
   const [fee, setFee] = useState(() => getCancellationTerms(order, getServerTime()).fee);
-  const [confirmableFee, setConfirmableFee] = useState<number | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setConfirmableFee(fee), CONFIRMATION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [fee]);
+  const isInDoubleTapInterval = useIsInDoubleTapInterval(fee);
 
   function updateFee({ code, details }: ApiError) {
     if (code === 'CANCEL_FEE_CHANGED') setFee(amountSchema.parse(details?.fee));
@@ -80,7 +74,7 @@ export function CancellationSheet({ order, onClose }: CancellationSheetProps): R
           : t('tracking.cancel.confirmFree')
       }
       isLoading={cancellation.isPending}
-      isConfirmDisabled={isOffline || fee !== confirmableFee}
+      isConfirmDisabled={isOffline || isInDoubleTapInterval}
       error={cancellation.error}
       onConfirm={() => cancellation.mutate({ expectedFee: fee }, { onError: updateFee })}
       onClose={onClose}

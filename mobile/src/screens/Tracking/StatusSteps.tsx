@@ -16,8 +16,9 @@ export function StatusSteps({ order }: { order: Order }): ReactElement {
   const [width, setWidth] = useState(windowWidth);
   const { statuses } = STATUS_FLOWS[order.service];
   const currentIndex = statuses.indexOf(order.status);
+  const completedLabel = t(order.service === 'taxi' ? 'common.done' : 'tracking.delivered');
   const labels = statuses.map((status) =>
-    status === 'completed' ? t('common.done') : getStatusLabel({ service: order.service, status }),
+    status === 'completed' ? completedLabel : getStatusLabel({ service: order.service, status }),
   );
   const summary = joinDetails(
     labels[currentIndex],

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, Circle, Icon, Row, Text } from '../../components';
 import { useOrderText } from '../../components/order';
 import { useFormat } from '../../i18n';
-import { createStyles } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 
 const NODE_SIZE = 22;
 
@@ -23,9 +23,11 @@ export function StatusTimeline({ order }: { order: Order }): ReactElement {
         const isReached = index <= currentIndex;
         const entry = order.statusHistory.find((candidate) => candidate.status === status);
         return (
-          <View key={status}>
-            {index > 0 && <View style={[styles.connector, isReached && styles.reached]} />}
-            <Row accessible>
+          <Row key={status} accessible>
+            <View style={styles.rail}>
+              <View
+                style={[styles.connector, index > 0 && styles[isReached ? 'reached' : 'pending']]}
+              />
               <Circle size={NODE_SIZE} color={isReached ? 'accent' : 'border'}>
                 {index < currentIndex ? (
                   <Icon icon={Check} size={14} color="onAccent" />
@@ -33,16 +35,22 @@ export function StatusTimeline({ order }: { order: Order }): ReactElement {
                   <Circle size={isReached ? 8 : NODE_SIZE - 4} color="surface" />
                 )}
               </Circle>
-              <Text
-                weight={index === currentIndex ? 'semibold' : 'regular'}
-                color={isReached ? 'text' : 'textSecondary'}
-                style={styles.label}
-              >
-                {getStatusLabel({ service: order.service, status })}
-              </Text>
-              {entry && <Text variant="caption">{formatRecentTime(entry.at)}</Text>}
-            </Row>
-          </View>
+              <View
+                style={[
+                  styles.connector,
+                  status !== 'completed' && styles[index < currentIndex ? 'reached' : 'pending'],
+                ]}
+              />
+            </View>
+            <Text
+              weight={index === currentIndex ? 'semibold' : 'regular'}
+              color={isReached ? 'text' : 'textSecondary'}
+              style={styles.label}
+            >
+              {getStatusLabel({ service: order.service, status })}
+            </Text>
+            {entry && <Text variant="caption">{formatRecentTime(entry.at)}</Text>}
+          </Row>
         );
       })}
     </Card>
@@ -50,13 +58,10 @@ export function StatusTimeline({ order }: { order: Order }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: 0 },
-  connector: {
-    width: 2,
-    height: 14,
-    marginLeft: NODE_SIZE / 2 - 1,
-    backgroundColor: colors.border,
-  },
+  card: { gap: 0, paddingVertical: spacing.sm },
+  rail: { alignSelf: 'stretch', alignItems: 'center' },
+  connector: { flex: 1, width: 2 },
+  pending: { backgroundColor: colors.border },
   reached: { backgroundColor: colors.accent },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
 }));

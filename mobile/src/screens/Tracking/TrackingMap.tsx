@@ -19,10 +19,10 @@ export function TrackingMap({ order, cameraRequest, padding }: TrackingMapProps)
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { ping, status } = useTrackedPosition(order);
-  const { nextStop, legPoints, remainingPath } = useTrackedRoute(order, ping);
+  const { nextStop, cameraPoints, remainingPath } = useTrackedRoute(order, ping);
   const camera = useMemo(
-    () => ({ ...cameraRequest, points: legPoints }),
-    [cameraRequest, legPoints],
+    () => ({ ...cameraRequest, points: cameraPoints }),
+    [cameraRequest, cameraPoints],
   );
 
   const markers = createStopMarkers(order.pickup, nextStop === 'dropoff' ? order.dropoff : null);

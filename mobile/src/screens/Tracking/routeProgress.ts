@@ -1,5 +1,7 @@
 import { calculateDistanceKm, type Coordinates } from '@wantaem/domain';
 
+const KM_PER_DEGREE = 111.2;
+
 interface RouteProgress {
   remainingPath: Coordinates[];
   /** The distance from the position to the nearest point of the path. */
@@ -28,4 +30,11 @@ export function calculateRouteProgress(path: Coordinates[], position: Coordinate
   });
   const { index, point, deviationKm } = nearest;
   return { remainingPath: [point, ...path.slice(index + 1)], deviationKm };
+}
+
+/** Opposite corners of the square that contains every point within `radiusKm` of the centre. */
+export function createBounds({ lat, lng }: Coordinates, radiusKm: number): Coordinates[] {
+  const latRadius = radiusKm / KM_PER_DEGREE;
+  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  return [-1, 1].map((sign) => ({ lat: lat + sign * latRadius, lng: lng + sign * lngRadius }));
 }

@@ -1,4 +1,5 @@
 import {
+  calculateDistanceKm,
   hasFulfilmentStarted,
   MINUTE_MS,
   type Coordinates,
@@ -7,15 +8,16 @@ import {
 } from '@wantaem/domain';
 import { useMemo, useState } from 'react';
 import { useRouteQuery } from '../../api/queries/geo';
-import { calculateRouteProgress } from './routeProgress';
+import { calculateRouteProgress, createBounds } from './routeProgress';
 
+const APPROACH_RADIUS_KM = 0.35;
 const MAX_DEVIATION_KM = 0.12;
 const MIN_REROUTE_INTERVAL_MS = MINUTE_MS;
 
 interface TrackedRoute {
   nextStop: 'pickup' | 'dropoff';
-  /** The whole leg to `nextStop`. Its identity changes only with a new leg or route. */
-  legPoints: Coordinates[];
+  /** The whole leg, or the pickup's streets once the vehicle is in them. Pings keep its identity. */
+  cameraPoints: Coordinates[];
   remainingPath: Coordinates[] | undefined;
 }
 
@@ -40,9 +42,14 @@ export function useTrackedRoute(order: Order, ping: Ping | null): TrackedRoute {
     }
   }
 
-  const legPoints = useMemo(
-    () => [from, to, ...(route?.path ?? [])].filter((point) => point !== null),
-    [from, to, route],
+  const isApproaching =
+    nextStop === 'pickup' && !!ping && !!to && calculateDistanceKm(ping, to) < APPROACH_RADIUS_KM;
+  const cameraPoints = useMemo(
+    () =>
+      isApproaching
+        ? createBounds(to, APPROACH_RADIUS_KM)
+        : [from, to, ...(route?.path ?? [])].filter((point) => point !== null),
+    [from, to, route, isApproaching],
   );
-  return { nextStop, legPoints, remainingPath: progress?.remainingPath ?? route?.path };
+  return { nextStop, cameraPoints, remainingPath: progress?.remainingPath ?? route?.path };
 }
