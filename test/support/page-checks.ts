@@ -24,7 +24,9 @@ async function runAxe() {
     return false;
   }
 
-  const { violations } = await globalThis.axe.run({
+  // The status bar stands in for the phone's own.
+  const context = { exclude: ['.status-bar'] };
+  const { violations } = await globalThis.axe.run(context, {
     resultTypes: ['violations'],
     elementRef: true,
   });

@@ -1,4 +1,4 @@
-import { placeOrder } from '../../support/journey.ts';
+import { expect, placeOrder } from '../../support/journey.ts';
 import type { CaptureSession } from '../support/capture-session.ts';
 import {
   connectProviders,
@@ -25,6 +25,9 @@ export async function captureShop(session: CaptureSession, server) {
   await session.openRoute('Product', { productId: headphones.id });
   await session.waitForText('Headphones');
   await session.click('common.add');
+  await session.openRoute('Shop');
+  await session.capture('added');
+  await session.runStep((device) => expect(device.getText('shop.added')).not.toBeVisible());
   await session.captureRoute('ShopCart');
   await session.captureSheet('Island dress', 'edit-line');
   await session.captureRoute('ShopCheckout', 'default', { merchantId: dress.providerId });
@@ -45,7 +48,13 @@ export async function captureShop(session: CaptureSession, server) {
   await session.click('returns.reasons.description', 'radio');
   await session.click('returns.form.unopened', 'checkbox');
   await session.captureScrolled();
-  await session.click('returns.form.submit');
+  await session.click('common.back');
+  await session.click('common.discard.confirm');
+  await customer.post(`/orders/${order.id}/returns`, {
+    items: [{ itemId: order.items[1].id, qty: 2 }],
+    reason: 'Not as described',
+    isUnopened: true,
+  });
   await session.waitForText('returns.status.requested');
   await session.capture('return-requested');
 }

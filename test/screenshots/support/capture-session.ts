@@ -2,6 +2,7 @@ import type { DeviceSettings } from '@wantaem/dev';
 import { appendFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { expect } from 'vitest';
 import type { AppOptions } from '../../support/browser-test.ts';
 import { Device, type OpenApp, type Role } from './device.ts';
 import { PASSES } from './passes.ts';
@@ -35,7 +36,8 @@ export class CaptureSession {
     this.runStep((device) => device.updateSettings(settings));
   click = (name: string, role?: Role) => this.runStep((device) => device.click(name, role));
   fill = (name: string, text: string) => this.runStep((device) => device.fill(name, text));
-  waitForText = (name: string) => this.runStep((device) => device.waitForText(name));
+  waitForText = (name: string) =>
+    this.runStep((device) => expect(device.getText(name)).toBeVisible());
 
   /** Presses the backdrop, above the tallest sheet. */
   closeSheet() {

@@ -77,8 +77,8 @@ export class Device {
     return this.page.getByLabel(this.createPattern(name)).and(inputs).last().fill(text);
   }
 
-  waitForText(name: string) {
-    return expect(this.page.getByText(this.createPattern(name))).toBeVisible();
+  getText(name: string) {
+    return this.page.getByText(this.createPattern(name));
   }
 
   async scrollToEnd() {
