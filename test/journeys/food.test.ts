@@ -49,14 +49,18 @@ test('orders a dish from search to receipt, and orders it again', async ({ serve
     category: 'Mains',
     optionGroups: OPTION_GROUPS,
   });
+  await createItem(restaurant, { name: 'Pawpaw tart', category: 'Desserts' });
   const customer = await createCustomer(server);
   await customer.post('/addresses', { ...NEARBY_HOME, label: 'Home' });
   await creditWallet(server.operator, customer, 5000);
   const page = await openApp({ customer });
 
   await openMenu(page, 'whaoo creme', /^Reef Canteen.*Wahoo à la crème.*200 VUV delivery/);
-  // The dish is too far down the virtualised menu to be rendered before the jump.
-  await page.getByRole('radio', { name: 'Mains' }).click();
+  await expect(getButton(page, /^Wahoo/)).toBeVisible();
+  // The dessert is too far down the virtualised menu to be rendered before the jump.
+  await page.getByRole('radio', { name: 'Desserts' }).click();
+  await expect(getButton(page, /^Pawpaw tart/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Your search' }).click();
   await expect(getButton(page, /^Wahoo/)).toBeVisible();
   await expectAccessible(page);
   await getButton(page, /^Wahoo/).click();

@@ -27,7 +27,11 @@ test('books 09:00 Vanuatu time from Paris after another customer takes the first
   const page = await openApp({ customer, timezoneId: 'Europe/Paris' });
 
   await page.getByRole('button', { name: 'Services', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'House cleaning' })).toBeVisible();
+  await page.getByRole('searchbox').fill('plumber');
+  await expect(page.getByRole('button', { name: 'House cleaning' })).not.toBeVisible();
   await expect(page.getByRole('button', { name: 'Leaking tap repair' })).toBeVisible();
+  await page.getByRole('searchbox').clear();
   await page.getByRole('radio', { name: 'Cleaning' }).click();
   await expect(page.getByRole('button', { name: 'Leaking tap repair' })).not.toBeVisible();
   await expectAccessible(page);

@@ -14,10 +14,15 @@ interface RatingProps {
   color?: ColorName;
 }
 
-export function Rating({ value, color = 'textSecondary' }: RatingProps): ReactElement {
+export function useRatingText(value: RatingProps['value']): string {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const text = value ? formatNumber(roundHalfUp(value, 1)) : t('common.unrated');
+  return value ? formatNumber(roundHalfUp(value, 1)) : t('common.unrated');
+}
+
+export function Rating({ value, color = 'textSecondary' }: RatingProps): ReactElement {
+  const { t } = useTranslation();
+  const text = useRatingText(value);
   return (
     <Row
       gap="xs"

@@ -4,6 +4,7 @@ import { CartCheckout } from '../../src/components/catalog';
 import * as stepperModule from '../../src/components/QuantityStepper';
 import * as screenModule from '../../src/components/Screen';
 import { addCartLine, useCartProviders } from '../../src/stores/cartStore';
+import { createErrorResponse } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { createItem, createLine, MERCHANT, RESTAURANT } from './fixtures';
 
@@ -95,4 +96,23 @@ it('unblocks the order when the quantity is lowered to the stock', async () => {
 it('names a product that returns 404', async () => {
   await renderCheckout([createLine('Drum', {}, MERCHANT)], {});
   expect(await screen.findByText('Drum is no longer available.')).toBeOnTheScreen();
+});
+
+it('names the restaurant when no road leads to the address', async () => {
+  await renderCheckout([createLine('Curry')], {
+    ...createMenuRoute([createItem('Curry')]),
+    'POST /quotes': createErrorResponse('NO_ROUTE'),
+  });
+  await screen.findByText('Reef Canteen does not deliver to this address.');
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeDisabled();
+});
+
+it('removes a line of 99 units from its sheet', async () => {
+  await renderCheckout(
+    [createLine('Curry', { qty: 99 }), createLine('Soup')],
+    createMenuRoute([createItem('Curry'), createItem('Soup')]),
+  );
+  await fireEvent.press(await screen.findByRole('button', { name: /^Curry/, disabled: false }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Remove from cart' }));
+  expect(await screen.findByRole('button', { name: 'Place order, 700 VUV' })).toBeOnTheScreen();
 });

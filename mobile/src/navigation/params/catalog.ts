@@ -1,6 +1,6 @@
 export type CatalogParamList = {
   Restaurants: undefined;
-  Menu: { restaurantId: string };
+  Menu: { restaurantId: string; matchingDish?: string };
   FoodCheckout: undefined;
   Shop: undefined;
   Product: { productId: string };

@@ -27,11 +27,11 @@ export const DishRow = memo(function DishRow({
     <TouchableCard
       label={joinLabels(
         item.name,
+        item.description,
         price,
         stockText,
         qty > 0 && t('catalog.cart.unitCount', { qty }),
       )}
-      accessibilityHint={item.description ?? undefined}
       onPress={() => onPress(item.id)}
       style={[styles.card, { height }]}
     >

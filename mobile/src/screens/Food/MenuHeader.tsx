@@ -2,19 +2,14 @@ import type { Restaurant } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, OfflineBanner, RemoteImage, Text } from '../../components';
+import { Column, RemoteImage, Text } from '../../components';
 import { ClosedBanner } from '../../components/catalog';
 import { spacing } from '../../theme';
 import { RestaurantSummary, useDeliveryText } from './RestaurantSummary';
 
 const COVER_HEIGHT = 176;
 
-interface MenuHeaderProps {
-  restaurant: Restaurant;
-  savedAt: number;
-}
-
-export function MenuHeader({ restaurant, savedAt }: MenuHeaderProps): ReactElement {
+export function MenuHeader({ restaurant }: { restaurant: Restaurant }): ReactElement {
   const insets = useSafeAreaInsets();
   const deliveryText = useDeliveryText(restaurant);
   return (
@@ -31,7 +26,6 @@ export function MenuHeader({ restaurant, savedAt }: MenuHeaderProps): ReactEleme
           <Text color="textSecondary">{restaurant.description}</Text>
         ) : null}
         {!restaurant.isOpen && <ClosedBanner nextOpenAt={restaurant.nextOpenAt} />}
-        <OfflineBanner savedAt={savedAt} />
       </Column>
     </>
   );

@@ -1,4 +1,4 @@
-import type { Menu } from '@wantaem/domain';
+import type { Menu, Restaurant } from '@wantaem/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -18,7 +18,7 @@ const HEADING_HEIGHT = 48;
 
 interface MenuListProps {
   menu: Menu;
-  savedAt: number;
+  matchingDish: Restaurant['matchingDish'];
   bottomPadding: number;
   onRefresh: () => Promise<unknown>;
   onItemPress: (itemId: string) => void;
@@ -26,7 +26,7 @@ interface MenuListProps {
 
 export function MenuList({
   menu,
-  savedAt,
+  matchingDish,
   bottomPadding,
   onRefresh,
   onItemPress,
@@ -37,10 +37,12 @@ export function MenuList({
   const textScale = Math.max(1, useWindowDimensions().fontScale);
   const listRef = useRef<FlatList<MenuRow>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const rows = useMemo(() => createMenuRows(menu.items), [menu.items]);
+  const rows = useMemo(() => createMenuRows(menu.items, matchingDish), [menu.items, matchingDish]);
 
-  const getSectionName = ({ item }: MenuRow) =>
-    item.category ? getCategoryName(item.category) : t('food.defaultSection');
+  function getSectionName({ item, isSearchMatch }: MenuRow) {
+    if (isSearchMatch) return t('food.searchSection');
+    return item.category ? getCategoryName(item.category) : t('food.defaultSection');
+  }
   const sections = rows.flatMap((row, index) =>
     row.sectionStart === index ? { value: index, label: getSectionName(row) } : [],
   );
@@ -86,7 +88,7 @@ export function MenuList({
         contentContainerStyle={{ paddingBottom: bottomPadding }}
         ListHeaderComponent={
           <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
-            <MenuHeader restaurant={menu.restaurant} savedAt={savedAt} />
+            <MenuHeader restaurant={menu.restaurant} />
             {hasSectionBar && <SectionBar>{!isCollapsed && sectionChips}</SectionBar>}
           </View>
         }

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMenuQuery } from '../../api/queries/catalog';
-import { QueryState, Screen } from '../../components';
+import { OfflineBanner, QueryState, Screen } from '../../components';
 import { useDeliveryAddress } from '../../components/address';
 import { CartButton, ItemSheet } from '../../components/catalog';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { ScreenProps } from '../../navigation';
 import { useCartProviders } from '../../stores/cartStore';
+import { useIsOffline } from '../../stores/connectionStore';
 import { createStyles, spacing } from '../../theme';
 import { MenuList } from './MenuList';
 
@@ -15,9 +16,10 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
-  const { restaurantId } = route.params;
+  const { restaurantId, matchingDish } = route.params;
   const query = useMenuQuery(restaurantId, useDeliveryAddress());
   const hasCart = useCartProviders('food').some(({ id }) => id === restaurantId);
+  const hasFooter = useIsOffline() || hasCart;
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const menu = query.data;
   if (!menu) {
@@ -32,14 +34,15 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
     <View style={styles.screen}>
       <MenuList
         menu={menu}
-        savedAt={query.dataUpdatedAt}
-        bottomPadding={hasCart ? 0 : bottomPadding}
+        matchingDish={matchingDish}
+        bottomPadding={hasFooter ? 0 : bottomPadding}
         onRefresh={query.refetch}
         onItemPress={setOpenItemId}
       />
-      {hasCart && (
+      {hasFooter && (
         <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
-          <CartButton service="food" />
+          <OfflineBanner savedAt={query.dataUpdatedAt} />
+          {hasCart && <CartButton service="food" />}
         </View>
       )}
       {openItem && (
@@ -57,5 +60,5 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

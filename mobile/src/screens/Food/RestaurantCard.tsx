@@ -2,11 +2,11 @@ import type { Restaurant } from '@wantaem/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinLabels, RemoteImage, TouchableCard } from '../../components';
+import { joinLabels, RemoteImage, TouchableCard, useRatingText } from '../../components';
 import { useOpeningText } from '../../components/catalog';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
-import { RestaurantSummary, useDeliveryText } from './RestaurantSummary';
+import { RestaurantSummary, useDeliveryText, useRestaurantSubtitle } from './RestaurantSummary';
 
 export const RestaurantCard = memo(function RestaurantCard({
   restaurant,
@@ -17,13 +17,21 @@ export const RestaurantCard = memo(function RestaurantCard({
   const navigation = useAppNavigation();
   const deliveryText = useDeliveryText(restaurant);
   const openingText = useOpeningText(restaurant.nextOpenAt);
+  const subtitle = useRestaurantSubtitle(restaurant);
+  const ratingText = `★ ${useRatingText(restaurant.rating)}`;
   const { id, name, isOpen, imageUrl, matchingDish } = restaurant;
   const detail = isOpen ? deliveryText : openingText;
   return (
     <TouchableCard
       padding="none"
-      label={joinLabels(name, t(isOpen ? 'food.open' : 'food.closed'), matchingDish, detail)}
-      onPress={() => navigation.navigate('Menu', { restaurantId: id })}
+      label={joinLabels(
+        name,
+        t(isOpen ? 'food.open' : 'food.closed'),
+        subtitle,
+        ratingText,
+        detail,
+      )}
+      onPress={() => navigation.navigate('Menu', { restaurantId: id, matchingDish })}
     >
       <RemoteImage
         imageUrl={imageUrl}

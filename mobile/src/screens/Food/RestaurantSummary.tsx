@@ -22,6 +22,11 @@ export function useDeliveryText({ delivery }: Restaurant): string {
     : t('food.minDeliveryFee', { amount: formatVatu(TARIFFS.foodDelivery.base) });
 }
 
+export function useRestaurantSubtitle({ cuisines, matchingDish }: Restaurant): string {
+  const getCategoryName = useCategoryName();
+  return matchingDish ?? joinDetails(...cuisines.map(getCategoryName));
+}
+
 interface RestaurantSummaryProps {
   restaurant: Restaurant;
   titleVariant: TextVariant;
@@ -37,9 +42,8 @@ export function RestaurantSummary({
   style,
 }: RestaurantSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const getCategoryName = useCategoryName();
-  const { name, isOpen, cuisines, matchingDish, rating } = restaurant;
-  const subtitle = matchingDish ?? joinDetails(...cuisines.map(getCategoryName));
+  const { name, isOpen, matchingDish, rating } = restaurant;
+  const subtitle = useRestaurantSubtitle(restaurant);
   return (
     <View style={[styles.summary, style]}>
       <Row>

@@ -4,6 +4,8 @@ import type { MenuRow } from './menuRows';
 
 /** Absorbs the rounding of scroll offsets to device pixels. */
 const TOLERANCE = 2;
+/** A section is active once its heading is this close to the top bar. */
+const ACTIVATION_DISTANCE = 80;
 
 interface MenuScroll {
   /** Whether the restaurant's header has scrolled under the top bar. */
@@ -34,11 +36,11 @@ export function useMenuScroll(
     trackScroll: ({ contentOffset, contentSize, layoutMeasurement }) => {
       const y = contentOffset.y + TOLERANCE;
       const topSection = rows
-        .filter((_, index) => getScrollOffset(index) <= y)
+        .filter((_, index) => getScrollOffset(index) <= y + ACTIVATION_DISTANCE)
         .at(-1)?.sectionStart;
       // The last sections may be too short to reach the top.
       const isAtEnd = y + layoutMeasurement.height >= contentSize.height;
-      setIsCollapsed(topSection !== undefined);
+      setIsCollapsed(getScrollOffset(0) <= y);
       setActiveSection(Math.max(topSection ?? 0, isAtEnd ? requestedSectionRef.current : 0));
     },
   };

@@ -1,7 +1,7 @@
 import { countReturnedUnits, type Order, type OrderReturn } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Badge, Card, Column, Divider, Row, Text } from '../../components';
+import { AmountRow, Badge, Card, Column, Divider, joinDetails, Row, Text } from '../../components';
 import { useFormat } from '../../i18n';
 import type { Tone } from '../../theme';
 
@@ -36,8 +36,13 @@ export function ReturnCard({
       </Row>
       {order.items
         .filter(({ id }) => itemIds.includes(id))
-        .map(({ id, name }) => (
-          <Text key={id}>{t('returns.line', { name, qty: countReturnedUnits(items, id) })}</Text>
+        .map(({ id, name, options }) => (
+          <Text key={id}>
+            {t('returns.line', {
+              name: joinDetails(name, ...options.map((option) => option.name)),
+              qty: countReturnedUnits(items, id),
+            })}
+          </Text>
         ))}
       <Text aria-live="polite" variant="caption">
         {t(`returns.explanation.${status}`, { merchant: order.title, reason: rejectionReason })}

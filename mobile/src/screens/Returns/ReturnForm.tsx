@@ -18,7 +18,7 @@ import {
   Button,
   Card,
   CheckboxRow,
-  ChipRow,
+  ChipGroup,
   DiscardChangesSheet,
   ErrorBanner,
   FieldError,
@@ -115,7 +115,7 @@ export function ReturnForm({
       </Card>
       <FieldError message={errors.items && t('returns.form.itemsRequired')} />
       <SectionHeading title={t('returns.form.why')} />
-      <ChipRow
+      <ChipGroup
         label={t('returns.form.why')}
         options={commonReasons.map((value) => ({ value, label: value }))}
         value={reason}

@@ -2,9 +2,8 @@ import type { ServiceOffer } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOffersQuery, useServiceCategoriesQuery } from '../../api/queries/services';
-import { joinLabels, PaginatedList, Screen, TouchableCard } from '../../components';
+import { joinLabels, PaginatedList, Screen, TouchableCard, useRatingText } from '../../components';
 import { CatalogFilters, NoResults, useCatalogFilter } from '../../components/catalog';
-import { useFormat } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
 import { OfferSummary } from './OfferSummary';
@@ -12,11 +11,9 @@ import { useOfferText } from './useOfferText';
 
 function OfferCard({ offer }: { offer: ServiceOffer }) {
   const navigation = useAppNavigation();
-  const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const { price } = useOfferText(offer);
   const { name, rating } = offer.professional;
-  const ratingText = rating ? `★ ${formatNumber(rating)}` : t('common.unrated');
+  const ratingText = `★ ${useRatingText(rating)}`;
   return (
     <TouchableCard
       label={joinLabels(offer.name, name, ratingText, price)}

@@ -30,7 +30,6 @@ export const ProductCard = memo(function ProductCard({
         fallback="shopping"
         style={[styles.image, product.stock === 0 && styles.soldOut]}
       />
-      <StockBadge stock={product.stock} style={styles.badge} />
       <View style={styles.details}>
         <Text numberOfLines={2}>{product.name}</Text>
         <Text variant="label" weight="semibold">
@@ -38,6 +37,7 @@ export const ProductCard = memo(function ProductCard({
         </Text>
         <Text variant="caption">{shippingText}</Text>
       </View>
+      <StockBadge stock={product.stock} style={styles.badge} />
     </TouchableCard>
   );
 });

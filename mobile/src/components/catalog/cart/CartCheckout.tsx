@@ -7,14 +7,13 @@ import { useAppNavigation } from '../../../navigation';
 import { selectProviderLines, useCartStore, type CartProvider } from '../../../stores/cartStore';
 import { spacing } from '../../../theme';
 import { DeliveryAddressRow } from '../../address';
-import { Banner } from '../../Banner';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
-import { PaymentSection, PlaceOrderButton, QuoteBreakdown } from '../../checkout';
+import { PaymentSection, QuoteBreakdown } from '../../checkout';
 import { Screen } from '../../Screen';
 import { SectionHeading } from '../../SectionHeading';
-import { ClosedBanner } from '../ClosedBanner';
 import { CartCheckoutScope, useCartCheckout } from './CartCheckoutContext';
+import { CartCheckoutFooter } from './CartCheckoutFooter';
 import { CartLines } from './CartLines';
 
 /** The checkout screen for one restaurant's or merchant's lines. */
@@ -31,7 +30,11 @@ export function CartCheckout({ provider }: { provider: CartProvider }): ReactEle
   }, [refreshItems, provider.id]);
   return (
     <CartCheckoutScope provider={provider} refreshCatalog={refreshCatalog}>
-      <Screen title={t('catalog.checkout')} onRefresh={refreshCatalog} footer={<CheckoutFooter />}>
+      <Screen
+        title={t('catalog.checkout')}
+        onRefresh={refreshCatalog}
+        footer={<CartCheckoutFooter providerName={provider.name} />}
+      >
         <DeliveryAddressRow />
         <ProviderHeading name={provider.name} />
         <Card>
@@ -72,23 +75,6 @@ function CheckoutTotals() {
     <>
       <PaymentSection checkout={checkout} />
       <QuoteBreakdown checkout={checkout} />
-    </>
-  );
-}
-
-function CheckoutFooter() {
-  const { t } = useTranslation();
-  const { checkout, hasLineIssue, isClosed, nextOpenAt } = useCartCheckout();
-  if (!hasLineIssue && !isClosed) return <PlaceOrderButton checkout={checkout} />;
-  return (
-    <>
-      {isClosed ? (
-        <ClosedBanner nextOpenAt={nextOpenAt} />
-      ) : (
-        <Banner tone="warning" message={t('catalog.line.review')} />
-      )}
-      {/* The server's error would repeat the banner above in less specific words. */}
-      <PlaceOrderButton checkout={{ ...checkout, error: null }} isDisabled />
     </>
   );
 }

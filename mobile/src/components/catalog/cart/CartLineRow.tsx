@@ -19,6 +19,7 @@ import { Touchable } from '../../Touchable';
 import { ItemImage } from '../item/ItemImage';
 import { ItemSheet } from '../item/ItemSheet';
 import { calculateMaxQuantity } from '../item/useItemForm';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { findLineIssue } from './lineIssue';
 import { useCartCatalog } from './useCartCatalog';
 
@@ -26,6 +27,7 @@ import { useCartCatalog } from './useCartCatalog';
 export const CartLineRow = memo(function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { t } = useTranslation();
   const { formatVatu } = useFormat();
+  const isNarrow = useIsNarrowScreen();
   const [isEditing, setIsEditing] = useState(false);
   const { id, name, provider, qty, unitPrice, initialUnitPrice } = line;
   const item = useCartCatalog(provider, [line]).findItem(line.refId);
@@ -46,9 +48,19 @@ export const CartLineRow = memo(function CartLineRow({ line }: { line: CartLine 
     optionsChanged: { label: t('common.edit'), onPress: () => setIsEditing(true) },
     lowStock: undefined,
   };
+  const amountText = <Text weight="medium">{amount}</Text>;
+  const stepper = issue !== 'unavailable' && (
+    <QuantityStepper
+      label={name}
+      value={qty}
+      max={calculateMaxQuantity(item?.stock ?? null, unitCount - qty)}
+      onChange={(value) => updateCartLine(id, { qty: value })}
+      onRemove={() => removeCartLine(id)}
+    />
+  );
   return (
     <Column gap="sm">
-      <Row gap="sm" style={styles.row}>
+      <Row gap="sm">
         <Touchable
           label={joinLabels(name, details, amount)}
           accessibilityHint={t('common.edit')}
@@ -64,19 +76,17 @@ export const CartLineRow = memo(function CartLineRow({ line }: { line: CartLine 
                 {details}
               </Text>
             ) : null}
-            <Text weight="medium">{amount}</Text>
+            {!isNarrow && amountText}
           </Column>
         </Touchable>
-        {issue !== 'unavailable' && (
-          <QuantityStepper
-            label={name}
-            value={qty}
-            max={calculateMaxQuantity(item?.stock ?? null, unitCount - qty)}
-            onChange={(value) => updateCartLine(id, { qty: value })}
-            onRemove={() => removeCartLine(id)}
-          />
-        )}
+        {!isNarrow && stepper}
       </Row>
+      {isNarrow && (
+        <Row style={styles.amountRow}>
+          {amountText}
+          {stepper}
+        </Row>
+      )}
       {issue && (
         <Banner
           tone="danger"
@@ -107,13 +117,6 @@ export const CartLineRow = memo(function CartLineRow({ line }: { line: CartLine 
 });
 
 const styles = StyleSheet.create({
-  // On a narrow screen the stepper wraps below the summary.
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    flexGrow: 1,
-    flexBasis: 180,
-  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  amountRow: { justifyContent: 'space-between' },
 });

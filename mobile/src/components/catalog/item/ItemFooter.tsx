@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../i18n';
 import { updateCartLine } from '../../../stores/cartStore';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -9,10 +8,8 @@ import { Row } from '../../layout';
 import { QuantityStepper } from '../../QuantityStepper';
 import { Text } from '../../Text';
 import { AddToCartButton } from '../cart/AddToCartButton';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import type { ItemForm } from './useItemForm';
-
-/** With less room for its label and amount, the button moves below the stepper. */
-const MIN_BUTTON_WIDTH = 200;
 
 interface ItemFooterProps {
   form: ItemForm;
@@ -31,13 +28,13 @@ function findDisabledReason(form: ItemForm, isClosed: boolean, isOffline: boolea
 export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatVatu } = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { editedLine } = form;
   const disabledReason = findDisabledReason(form, isClosed, useIsOffline());
   const buttonProps = {
     trailingText: formatVatu(form.amount),
     isDisabled: disabledReason !== null,
-    style: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale },
+    style: !isNarrow && { flex: 1 },
   };
 
   function createLines() {
@@ -52,6 +49,18 @@ export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterPr
     onSubmitted();
   }
 
+  const button = editedLine ? (
+    <Button label={t('catalog.update')} onPress={() => saveLine(editedLine.id)} {...buttonProps} />
+  ) : (
+    <AddToCartButton
+      label={t('common.add')}
+      provider={form.provider}
+      createLines={createLines}
+      onAdded={onSubmitted}
+      {...buttonProps}
+    />
+  );
+
   return (
     <>
       {disabledReason && (
@@ -59,7 +68,12 @@ export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterPr
           {t(`catalog.disabled.${disabledReason}`)}
         </Text>
       )}
-      <Row gap="sm" style={styles.row}>
+      <Row gap="sm">
+        {isNarrow && (
+          <Text variant="label" style={{ flex: 1 }}>
+            {t('catalog.quantityTitle')}
+          </Text>
+        )}
         <QuantityStepper
           isLarge
           label={t('catalog.quantity')}
@@ -67,24 +81,9 @@ export function ItemFooter({ form, isClosed = false, onSubmitted }: ItemFooterPr
           max={form.maxQty}
           onChange={form.setQty}
         />
-        {editedLine ? (
-          <Button
-            label={t('catalog.update')}
-            onPress={() => saveLine(editedLine.id)}
-            {...buttonProps}
-          />
-        ) : (
-          <AddToCartButton
-            label={t('common.add')}
-            provider={form.provider}
-            createLines={createLines}
-            onAdded={onSubmitted}
-            {...buttonProps}
-          />
-        )}
+        {!isNarrow && button}
       </Row>
+      {isNarrow && button}
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexWrap: 'wrap', justifyContent: 'center' } });

@@ -1,9 +1,12 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { LIMITS } from '@wantaem/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n';
+import { removeCartLine } from '../../../stores/cartStore';
+import { Button } from '../../Button';
 import { Column, Row } from '../../layout';
 import { Sheet } from '../../sheet/Sheet';
 import { Text } from '../../Text';
@@ -29,7 +32,7 @@ export function ItemSheet({
   const { formatVatu } = useFormat();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const form = useItemForm(formOptions, scrollRef);
-  const { item, provider } = formOptions;
+  const { item, provider, editedLine } = formOptions;
   return (
     <Sheet
       isOpen
@@ -64,6 +67,15 @@ export function ItemSheet({
           onChangeText={form.setNote}
           maxLength={LIMITS.noteLength}
           enterKeyHint="done"
+        />
+      )}
+      {editedLine && (
+        <Button
+          isCompact
+          variant="danger"
+          icon={Trash}
+          label={t('catalog.cart.remove')}
+          onPress={() => removeCartLine(editedLine.id)}
         />
       )}
     </Sheet>
