@@ -9,6 +9,7 @@ import { Mailer, SmsGateway, SocialTokenVerifier } from './auth/auth-adapters.ts
 import { preventCaching } from './common/caching.ts';
 import { Clock } from './common/clock.ts';
 import { ErrorFilter } from './common/error.filter.ts';
+import { HttpAdapter } from './common/http-adapter.ts';
 import { createLogger, createNestLogger, createRequestLogger, LOGGER } from './common/logger.ts';
 import { serveOpenApi } from './common/openapi.ts';
 import { createValidationPipe } from './common/validation.ts';
@@ -46,7 +47,7 @@ export async function createApp(
     providers,
     exports: providers,
   };
-  const app = await NestFactory.create<NestExpressApplication>(rootModule, {
+  const app = await NestFactory.create<NestExpressApplication>(rootModule, new HttpAdapter(), {
     logger: createNestLogger(logger),
     bodyParser: false,
     abortOnError: false,

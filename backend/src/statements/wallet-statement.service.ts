@@ -76,7 +76,7 @@ export class WalletStatementService {
       lineId: null,
       ...getPageBounds(query),
     });
-    return createPage(rows, query, (row) => mapWalletTransaction({ ...row, userId }));
+    return createPage(rows, query, (row) => mapWalletTransaction({ userId, ...row }));
   }
 
   async getTransaction(userId: string, lineId: string): Promise<WalletTransaction> {

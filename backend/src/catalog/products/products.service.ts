@@ -16,8 +16,12 @@ import {
 } from './product-queries.ts';
 
 function mapProduct({ item, merchant }: ProductRow): Product {
-  const { ratingSum, imageId, ...publicFields } = merchant;
-  return { ...mapItem(item), merchant: { ...publicFields, ...mapProviderSummary(merchant) } };
+  const { isOpen, shippingFee, shippingDays, minShippingDays, isOverseas } = merchant;
+  const summary = mapProviderSummary(merchant);
+  return {
+    merchant: { isOpen, shippingFee, shippingDays, minShippingDays, isOverseas, ...summary },
+    ...mapItem(item),
+  };
 }
 
 @Injectable()

@@ -91,8 +91,8 @@ export class RestaurantsService {
       .filter((row) => row.sequence < beforeSequence)
       .sort((left, right) => right.sequence - left.sequence);
     return createPage(rows, query, ({ match }) => ({
-      ...this.mapRestaurant(match.restaurant, match.openState, near),
       matchingDish: match.matchingDish,
+      ...this.mapRestaurant(match.restaurant, match.openState, near),
     }));
   }
 
@@ -132,7 +132,7 @@ export class RestaurantsService {
     return entries.flatMap((entry) => {
       if (matchesPattern(entry.searchVector, pattern)) return entry;
       const matchingDish = dishNames.get(entry.restaurant.id);
-      return matchingDish ? { ...entry, matchingDish } : [];
+      return matchingDish ? { matchingDish, ...entry } : [];
     });
   }
 
@@ -143,7 +143,6 @@ export class RestaurantsService {
   ): Restaurant {
     const { description, cuisines, lat, lng } = row;
     return {
-      ...mapProviderSummary(row),
       description,
       cuisines,
       lat,
@@ -151,6 +150,7 @@ export class RestaurantsService {
       isOpen,
       nextOpenAt: nextOpenAt?.toISOString() ?? null,
       delivery: near ? estimateDelivery(this.routing, row, near) : null,
+      ...mapProviderSummary(row),
     };
   }
 }
