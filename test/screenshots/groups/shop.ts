@@ -51,7 +51,7 @@ export async function captureShop(session: CaptureSession, server) {
   await session.click('common.back');
   await session.click('common.discard.confirm');
   await customer.post(`/orders/${order.id}/returns`, {
-    items: [{ itemId: order.items[1].id, qty: 2 }],
+    items: [{ orderItemId: order.items[1].id, qty: 2 }],
     reason: 'Not as described',
     isUnopened: true,
   });
