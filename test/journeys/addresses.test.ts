@@ -30,9 +30,10 @@ test('adds, uses, edits and deletes a place while location is denied', async ({
   await expect(page.getByText('Central Market')).not.toBeVisible();
   await page.getByRole('textbox', { name: 'Label' }).fill(' Work ');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Blue gate');
-  await page.getByRole('button', { name: 'Save place' }).click();
+  await page.getByRole('button', { name: 'Save place' }).dblclick();
   await expect(page.getByRole('button', { name: /^Work.*Blue gate/ })).toBeVisible();
-  const [address] = await listAddresses();
+  const [address, ...duplicates] = await listAddresses();
+  expect(duplicates).toEqual([]);
   expect(address).toMatchObject({ label: 'Work', notes: 'Blue gate' });
   expect(address.lng).toBeGreaterThan(PORT_VILA.lng);
 

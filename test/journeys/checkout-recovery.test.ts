@@ -44,6 +44,21 @@ test('blocks a second order after a dropped response, then opens the first', asy
   await expectSingleOrderOpened();
 });
 
+test('reports a slow placement on Home after Back, then opens the order', async ({
+  server,
+  openApp,
+}) => {
+  const { page, expectSingleOrderOpened } = await openFundedBooking(server, openApp);
+  const delayedRoutes = [];
+  await page.route('**/orders', (route) => void delayedRoutes.push(route));
+  await getConfirmButton(page).click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Checking whether your order went through')).toBeVisible();
+
+  await delayedRoutes.at(-1).continue();
+  await expectSingleOrderOpened();
+});
+
 test('opens the order that was placed before a restart, and empties its cart', async ({
   server,
   openApp,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PORT_VILA } from '@wantaem/domain';
+import { BackHandler, Platform } from 'react-native';
 import { queryKeys } from '../../src/api/queryKeys';
 import { AddressPinScreen } from '../../src/screens/Addresses/AddressPinScreen';
 import { createFakePlatform } from '../support/fakePlatform';
@@ -63,4 +64,18 @@ test('accepts a pin without a landmark, but none outside Vanuatu', async () => {
   await act(async () => getMapProps().onCenterChange(SYDNEY));
   expect(screen.getByText('Outside Vanuatu')).toBeOnTheScreen();
   expect(getConfirmButton()).toBeDisabled();
+});
+
+test("closes the search results on Android's back action", async () => {
+  await renderPinScreen(async () => ({ status: 'unavailable' }));
+  await screen.findByText('Central Market, Town');
+  const platformOs = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await fireEvent.changeText(screen.getByLabelText('Search for a place'), 'mele');
+  platformOs.restore();
+  await screen.findByRole('button', { name: 'Mele' });
+
+  await act(async () => addListener.mock.lastCall[1]());
+  expect(screen.queryByRole('button', { name: 'Mele' })).toBeNull();
+  expect(getConfirmButton()).toBeEnabled();
 });

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAttemptStore } from '../../stores/attemptStore';
 import { Banner } from '../Banner';
 
+interface AttemptBannerProps {
+  /** For a screen without the button that shows the request's progress. */
+  isShownWhileSending?: boolean;
+}
+
 /** Reports an order, top-up or redemption whose outcome is unknown, or that a restart voided. */
-export function AttemptBanner(): ReactElement | null {
+export function AttemptBanner({ isShownWhileSending }: AttemptBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { attempt, phase, voidedKind } = useAttemptStore();
   if (voidedKind) {
@@ -18,7 +23,7 @@ export function AttemptBanner(): ReactElement | null {
       />
     );
   }
-  if (!attempt || phase === 'sending') return null;
+  if (!attempt || (phase === 'sending' && !isShownWhileSending)) return null;
   return (
     <Banner
       tone="warning"

@@ -1,6 +1,7 @@
 import type { Order, Service } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { radii } from '../../theme';
+import { Illustration } from '../Illustration';
 import type { IllustrationName } from '../illustrations';
 import { RemoteImage } from '../RemoteImage';
 
@@ -13,11 +14,13 @@ export const SERVICE_ILLUSTRATIONS: Record<Service, IllustrationName> = {
 };
 
 export function OrderImage({ order, size }: { order: Order; size: number }): ReactElement {
+  const illustration = SERVICE_ILLUSTRATIONS[order.service];
+  if (!order.imageUrl) return <Illustration name={illustration} size={size} />;
   return (
     <RemoteImage
       imageUrl={order.imageUrl}
       size="small"
-      fallback={SERVICE_ILLUSTRATIONS[order.service]}
+      fallback={illustration}
       style={{ width: size, height: size, borderRadius: radii.image }}
     />
   );

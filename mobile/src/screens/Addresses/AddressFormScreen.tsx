@@ -46,7 +46,8 @@ export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactE
           <Button
             label={t('addresses.form.save')}
             isDisabled={!pin.address}
-            isLoading={saving.isPending}
+            // A second press during validation or while the screen closes would save a duplicate.
+            isLoading={formState.isSubmitting || saving.isPending || saving.isSuccess}
             onPress={() => void submitForm()}
           />
         </>

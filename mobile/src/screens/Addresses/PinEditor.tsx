@@ -14,6 +14,7 @@ import {
 import { LocationBanner } from '../../components/address';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapLayout } from '../../components/map/MapLayout';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePlatform } from '../../platform';
 import { CenterPin } from './CenterPin';
 import { PinSearchResults } from './PinSearchResults';
@@ -39,6 +40,7 @@ export function PinEditor({
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const [searchText, setSearchText] = useState('');
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isSearching = searchText.trim() !== '';
   const pendingText = t(pin.isOutsideVanuatu ? 'addresses.pin.outside' : 'addresses.pin.loading');
 
@@ -85,18 +87,23 @@ export function PinEditor({
       floatingButton={<LocateButton onLocate={pin.moveTo} />}
       footer={footer}
     >
-      <Row>
-        <Text role="heading" variant="title" style={styles.fill}>
-          {title}
-        </Text>
-        {titleAction}
-      </Row>
-      <ListRow
-        leading={<IconCircle icon={MapPin} tone={pin.isOutsideVanuatu ? 'danger' : 'accent'} />}
-        title={pin.address?.text ?? pendingText}
-        subtitle={t('addresses.pin.hint')}
-        numberOfLines={1}
-      />
+      {/* Above the keyboard of a small phone, the panel has room for the fields only. */}
+      {!isKeyboardVisible && (
+        <>
+          <Row>
+            <Text role="heading" variant="title" style={styles.fill}>
+              {title}
+            </Text>
+            {titleAction}
+          </Row>
+          <ListRow
+            leading={<IconCircle icon={MapPin} tone={pin.isOutsideVanuatu ? 'danger' : 'accent'} />}
+            title={pin.address?.text ?? pendingText}
+            subtitle={t('addresses.pin.hint')}
+            numberOfLines={1}
+          />
+        </>
+      )}
       {children}
     </MapLayout>
   );

@@ -31,8 +31,9 @@ export function HomeScreen(): ReactElement {
   const { MapView } = usePlatform();
   const navigation = useAppNavigation();
 
+  const isFocused = useIsFocused();
   // Home stays mounted below every screen, so its lists stop refetching while it is covered.
-  const queryOptions = { isEnabled: useIsFocused() };
+  const queryOptions = { isEnabled: isFocused };
   const activeOrdersQuery = useOrdersQuery({ state: 'active' }, queryOptions);
   // Keeps the history and the recent addresses available offline.
   useOrdersQuery({ state: 'past' }, queryOptions);
@@ -84,7 +85,7 @@ export function HomeScreen(): ReactElement {
       }
       floatingButton={<LocateButton onLocate={() => setSelection({ pickup: null })} />}
     >
-      <AttemptBanner />
+      <AttemptBanner isShownWhileSending={isFocused} />
       <ServiceButtons onTaxiPress={() => navigation.navigate('TaxiBooking', selection)} />
       {activeOrdersQuery.data ? (
         <ActiveOrderStrip orders={activeOrdersQuery.data} />
