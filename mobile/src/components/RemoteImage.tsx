@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePlatform } from '../platform';
+import { useIsOffline } from '../stores/connectionStore';
 import { createStyles } from '../theme';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
 import { LogoPattern } from './Logo';
@@ -20,16 +21,18 @@ interface RemoteImageProps {
 export function RemoteImage({ imageUrl, size, fallback, style }: RemoteImageProps): ReactElement {
   const styles = useStyles();
   const { apiUrl } = usePlatform();
-  const [failedUrl, setFailedUrl] = useState<string>();
+  // The connection state is part of the key, so that a failed image is retried on reconnection.
+  const requestKey = `${imageUrl} ${useIsOffline()}`;
+  const [failedKey, setFailedKey] = useState<string>();
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {imageUrl && imageUrl !== failedUrl ? (
+      {imageUrl && requestKey !== failedKey ? (
         <Image
           source={{ uri: `${apiUrl}${imageUrl}?size=${size}` }}
           recyclingKey={imageUrl}
           cachePolicy="memory-disk"
           transition={150}
-          onError={() => setFailedUrl(imageUrl)}
+          onError={() => setFailedKey(requestKey)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

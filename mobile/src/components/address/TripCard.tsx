@@ -14,13 +14,14 @@ import { useAddressPicker } from './useAddressPicker';
 interface StopRowProps {
   purpose: 'pickup' | 'dropoff';
   address: SelectedAddress | null;
+  prompt?: string;
   onSelect: (address: SelectedAddress) => void;
 }
 
-function StopRow({ purpose, address, onSelect }: StopRowProps) {
+function StopRow({ purpose, address, prompt, onSelect }: StopRowProps) {
   const { t } = useTranslation();
   const openAddressPicker = useAddressPicker();
-  const text = address ? formatAddress(address) : t(`addresses.prompts.${purpose}`);
+  const text = address ? formatAddress(address) : (prompt ?? t(`addresses.prompts.${purpose}`));
   const isMainPrompt = !address && purpose === 'dropoff';
   return (
     <Touchable
@@ -51,6 +52,8 @@ function StopRow({ purpose, address, onSelect }: StopRowProps) {
 interface TripCardProps {
   pickup: SelectedAddress | null;
   dropoff: SelectedAddress | null;
+  /** Replaces the default, which addresses a passenger. */
+  dropoffPrompt?: string;
   onPickupChange: (address: SelectedAddress) => void;
   onDropoffChange: (address: SelectedAddress) => void;
 }
@@ -58,6 +61,7 @@ interface TripCardProps {
 export function TripCard({
   pickup,
   dropoff,
+  dropoffPrompt,
   onPickupChange,
   onDropoffChange,
 }: TripCardProps): ReactElement {
@@ -67,7 +71,12 @@ export function TripCard({
       <View style={styles.divider}>
         <Divider />
       </View>
-      <StopRow purpose="dropoff" address={dropoff} onSelect={onDropoffChange} />
+      <StopRow
+        purpose="dropoff"
+        address={dropoff}
+        prompt={dropoffPrompt}
+        onSelect={onDropoffChange}
+      />
     </Card>
   );
 }

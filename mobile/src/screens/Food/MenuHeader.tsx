@@ -7,7 +7,7 @@ import { ClosedBanner } from '../../components/catalog';
 import { spacing } from '../../theme';
 import { RestaurantSummary, useDeliveryText } from './RestaurantSummary';
 
-const COVER_HEIGHT = 176;
+export const COVER_HEIGHT = 176;
 
 export function MenuHeader({ restaurant }: { restaurant: Restaurant }): ReactElement {
   const insets = useSafeAreaInsets();

@@ -13,7 +13,7 @@ import { MenuTopBar, SectionBar, useMenuTopBarHeight } from './MenuTopBar';
 import { useMenuScroll } from './useMenuScroll';
 
 // Known heights let the list jump to a section without first loading the images before it.
-const DISH_HEIGHT = 120;
+export const DISH_HEIGHT = 120;
 const HEADING_HEIGHT = 48;
 
 interface MenuListProps {

@@ -11,6 +11,7 @@ import { useCartProviders } from '../../stores/cartStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { createStyles, spacing } from '../../theme';
 import { MenuList } from './MenuList';
+import { MenuSkeleton } from './MenuSkeleton';
 
 export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,12 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
   const hasFooter = useIsOffline() || hasCart;
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const menu = query.data;
+  if (query.isLoading)
+    return (
+      <View style={styles.screen}>
+        <MenuSkeleton />
+      </View>
+    );
   if (!menu) {
     return (
       <Screen title={t('common.services.food')}>
@@ -59,6 +66,6 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -17,9 +17,9 @@ export function SectionBar({ children }: { children: ReactNode }): ReactElement 
 }
 
 interface MenuTopBarProps {
-  title: string;
+  title?: string;
   isCollapsed: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A back button over the cover, joined by the title and `children` once the header scrolls away. */

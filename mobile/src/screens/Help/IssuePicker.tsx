@@ -2,8 +2,7 @@ import { ticketIssueSchema } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, Column, FieldError, Row, SectionHeading } from '../../components';
-import { spacing } from '../../theme';
+import { ChipGroup, Column, FieldError, SectionHeading } from '../../components';
 import type { TicketForm } from './useTicketForm';
 
 export function IssuePicker({ control }: Pick<TicketForm, 'control'>): ReactElement {
@@ -12,21 +11,15 @@ export function IssuePicker({ control }: Pick<TicketForm, 'control'>): ReactElem
   return (
     <Column gap="xs">
       <SectionHeading title={t('help.form.issue')} />
-      <Row
-        role="radiogroup"
-        aria-label={t('help.form.issue')}
-        gap="none"
-        style={{ flexWrap: 'wrap', columnGap: spacing.sm }}
-      >
-        {ticketIssueSchema.options.map((issue) => (
-          <Chip
-            key={issue}
-            label={t(`help.issues.${issue}`)}
-            isSelected={issue === field.value}
-            onPress={() => field.onChange(issue)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('help.form.issue')}
+        options={ticketIssueSchema.options.map((value) => ({
+          value,
+          label: t(`help.issues.${value}`),
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
       {fieldState.error && <FieldError message={t('help.form.issueRequired')} />}
     </Column>
   );

@@ -45,6 +45,7 @@ export function ParcelTripSection({ trip, isSubmitted }: ParcelTripSectionProps)
         <TripCard
           pickup={trip.pickup}
           dropoff={trip.dropoff}
+          dropoffPrompt={t('parcel.dropoffPrompt')}
           onPickupChange={trip.setPickup}
           onDropoffChange={trip.setDropoff}
         />

@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../api/apiError';
 import { useRouteQuery } from '../../api/queries/geo';
 import {
   areStopsIdentical,
-  useCurrentAddress,
+  useDefaultPickup,
   type SelectedAddress,
 } from '../../components/address';
 import type { ParcelTemplate } from '../../navigation/params/booking';
@@ -32,11 +32,11 @@ function useHasNoRoute({ error, isPending, isFetched }: UseQueryResult<Route>): 
 }
 
 export function useParcelTrip(template?: ParcelTemplate): ParcelTrip {
-  const currentAddress = useCurrentAddress();
+  const defaultPickup = useDefaultPickup();
   const [selectedPickup, setPickup] = useState<SelectedAddress | null>(template?.pickup ?? null);
   const [dropoff, setDropoff] = useState<SelectedAddress | null>(template?.dropoff ?? null);
   const [selectedScope, setScope] = useState<Parcel['scope']>(template?.parcel?.scope ?? 'local');
-  const pickup = selectedPickup ?? currentAddress;
+  const pickup = selectedPickup ?? defaultPickup;
   const hasIdenticalStops = areStopsIdentical(pickup, dropoff);
   const routeQuery = useRouteQuery(pickup, hasIdenticalStops ? null : dropoff);
   const hasNoRoute = useHasNoRoute(routeQuery);
