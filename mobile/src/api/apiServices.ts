@@ -38,6 +38,8 @@ export function createApiServices(platform: Platform): ApiServices {
       unsubscribeSession();
       stopMonitor();
       disconnect?.();
+      // Android remounts the app in the same process when it recreates the activity.
+      useSessionStore.setState(useSessionStore.getInitialState());
     };
   }
 

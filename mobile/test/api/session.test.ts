@@ -34,6 +34,12 @@ describe('restart', () => {
     expect(useCartStore.getState().lines).toEqual(['laplap']);
   });
 
+  it('is not signed in between an unmount and the next restore', async () => {
+    const { stopServices } = await startSignedInApi();
+    stopServices();
+    expect(useSessionStore.getState().status).toBe('loading');
+  });
+
   it('discards an unreadable cache and a store of another version', async () => {
     const { platform } = await startSignedInApi();
     await flushCacheWrites();

@@ -31,7 +31,6 @@ afterEach(async () => {
 /** Starts the data layer on a fake server. A second call with the same `platform` is a restart. */
 export async function startApi({ routes = {}, platform = createFakePlatform() } = {}) {
   stopServices();
-  useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   onlineManager.setOnline(true);
 
@@ -48,7 +47,7 @@ export async function startApi({ routes = {}, platform = createFakePlatform() } 
       </ApiContext>
     </PlatformContext>
   );
-  return { ...services, server, platform, wrapper };
+  return { ...services, server, platform, wrapper, stopServices };
 }
 
 export async function startSignedInApi(options?: Parameters<typeof startApi>[0]) {

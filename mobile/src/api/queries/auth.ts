@@ -26,19 +26,21 @@ function useSignInRequest(path: string): (input: object) => Promise<void> {
   return async (input) => startSession(await api.post<AuthResult>(path, addLanguage(input)));
 }
 
+function useSignInMutation<Input extends object>(path: string): AuthMutation<Input> {
+  return useMutation<void, ApiError, Input>({ mutationFn: useSignInRequest(path) });
+}
+
 export function useSendSignInCodeMutation(): AuthMutation<PhoneStartInput> {
   const api = useApi();
   return useMutation({ mutationFn: (input) => api.post('/auth/phone/start', addLanguage(input)) });
 }
 
 export function usePhoneSignInMutation(): AuthMutation<PhoneVerifyInput> {
-  const signIn = useSignInRequest('/auth/phone/verify');
-  return useMutation({ mutationFn: (input) => signIn(input) });
+  return useSignInMutation('/auth/phone/verify');
 }
 
 export function useEmailAuthMutation(mode: EmailAuthMode): AuthMutation<LoginInput> {
-  const signIn = useSignInRequest(`/auth/${mode}`);
-  return useMutation({ mutationFn: (input) => signIn(input) });
+  return useSignInMutation(`/auth/${mode}`);
 }
 
 export function useSocialSignInMutation(): AuthMutation<SocialProvider> {
@@ -58,6 +60,5 @@ export function useSendResetCodeMutation(): AuthMutation<PasswordResetStartInput
 }
 
 export function useResetPasswordMutation(): AuthMutation<PasswordResetConfirmInput> {
-  const signIn = useSignInRequest('/auth/password-reset/confirm');
-  return useMutation({ mutationFn: (input) => signIn(input) });
+  return useSignInMutation('/auth/password-reset/confirm');
 }

@@ -2,14 +2,14 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Page, Ticket, TicketInput, TicketMessageInput } from '@wantaem/domain';
+import type { Ticket, TicketInput, TicketMessageInput } from '@wantaem/domain';
 import type { Photo } from '../../platform';
 import { useApi } from '../ApiContext';
 import type { ApiError } from '../apiError';
+import { findListedItem } from '../listQueries';
 import { refreshQueries } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import { useIdempotentPost } from '../useIdempotentPost';
@@ -27,12 +27,7 @@ export function useTicketQuery(ticketId: string): UseQueryResult<Ticket> {
   return useQuery({
     queryKey: queryKeys.tickets.detail(ticketId),
     queryFn: ({ signal }) => api.get<Ticket>(`/tickets/${ticketId}`, { signal }),
-    // Any listed ticket opens at once, also offline.
-    initialData: () =>
-      queryClient
-        .getQueryData<InfiniteData<Page<Ticket>>>(queryKeys.tickets.list)
-        ?.pages.flatMap((page) => page.items)
-        .find((ticket) => ticket.id === ticketId),
+    initialData: () => findListedItem<Ticket>(queryClient, queryKeys.tickets.list, ticketId),
     initialDataUpdatedAt: 0,
   });
 }
