@@ -20,7 +20,7 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
   const { restaurantId, matchingDish } = route.params;
   const query = useMenuQuery(restaurantId, useDeliveryAddress());
   const hasCart = useCartProviders('food').some(({ id }) => id === restaurantId);
-  const hasFooter = useIsOffline() || hasCart;
+  const hasFooter = useIsOffline() || query.isRefetchError || hasCart;
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const menu = query.data;
   if (query.isLoading)
