@@ -117,8 +117,8 @@ export class CheckoutService {
     const { status, paymentStatus } = getInitialState(paymentMethod, pricedOrder.total);
     if (paymentStatus !== 'paid') await assertUnpaidOrderAllowed(transaction, userId, status);
     const rows = await insertOrder(transaction, {
-      ...pricedOrder,
       id: randomUUID(),
+      ...pricedOrder,
       userId,
       service,
       status,
@@ -134,6 +134,6 @@ export class CheckoutService {
       ),
       createdAt: transaction.now.toISOString(),
     });
-    return requireRow(rows, 'Order');
+    return requireRow(rows, 'Order').order;
   }
 }

@@ -8,8 +8,8 @@ function formatColumn(column: PgColumn): SQLWrapper {
 }
 
 /**
- * Selects `columns` as one JSON object. For lists: Drizzle's mapping of each cell costs several
- * times as much as parsing it. Binary columns are not supported.
+ * Selects `columns` as one JSON object. For long lists and wide rows, where the driver's and
+ * Drizzle's work on each cell costs more than parsing JSON. Binary columns are not supported.
  */
 export function selectAsJson<Columns extends Record<string, PgColumn>>(
   columns: Columns,

@@ -4,11 +4,11 @@ import type { Coordinates, Route } from '@wantaem/domain';
 import { Database } from '../database/database.ts';
 import { roadSegments } from './geo.tables.ts';
 import { cacheByRevision } from './map-revisions.ts';
-import { Router, type RouteMeasurement } from './routing/router.ts';
+import { Router, type RouteMeasurement, type RouteMeter } from './routing/router.ts';
 
 const REFRESH_INTERVAL_MS = 2000;
 
-/** Routes in memory. Both lookups return null when no road connects the two points. */
+/** Routes in memory. A lookup returns null when no road connects the two points. */
 @Injectable()
 export class RoutingService implements OnModuleInit {
   private router = new Router([]);
@@ -34,6 +34,10 @@ export class RoutingService implements OnModuleInit {
 
   measureRoute(from: Coordinates, to: Coordinates): RouteMeasurement | null {
     return this.router.measureRoute(from, to);
+  }
+
+  createRouteMeter(to: Coordinates): RouteMeter {
+    return this.router.createRouteMeter(to);
   }
 
   findRoute(from: Coordinates, to: Coordinates): Route | null {

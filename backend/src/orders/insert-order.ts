@@ -1,4 +1,5 @@
-import type { Placeholder } from 'drizzle-orm';
+import { getTableColumns, type Placeholder } from 'drizzle-orm';
+import { selectAsJson } from '../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
 import { orders, orderStatusHistory, type OrderRow } from './orders.tables.ts';
 
@@ -40,19 +41,17 @@ export const insertOrder = definePreparedQuery(
   'insert_order',
   (orm, order: Placeholders<NewOrder>) => {
     const values = Object.fromEntries(INSERTED_COLUMNS.map((column) => [column, order[column]]));
-    const insertHistory = orm
-      .insert(orderStatusHistory)
-      .values({
-        orderId: order.id,
-        version: 1,
-        status: order.status,
-        actor: 'customer',
-        at: order.createdAt,
-      });
+    const insertHistory = orm.insert(orderStatusHistory).values({
+      orderId: order.id,
+      version: 1,
+      status: order.status,
+      actor: 'customer',
+      at: order.createdAt,
+    });
     return orm
       .with(orm.$with('history').as(insertHistory))
       .insert(orders)
       .values(values as Record<keyof NewOrder, Placeholder>)
-      .returning();
+      .returning({ order: selectAsJson(getTableColumns(orders)) });
   },
 );

@@ -6,13 +6,14 @@ import type {
   ProviderQuery,
   UpdateProviderInput,
 } from '@wantaem/domain';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { requireRow } from '../common/api-error.ts';
 import { createPage, getPageBounds } from '../common/pagination.ts';
 import { createValidationError } from '../common/validation.ts';
 import { matchOptional } from '../database/conditions.ts';
 import { Database, type Executor, type Transaction } from '../database/database.ts';
 import { isConstraintViolation } from '../database/errors.ts';
+import { selectAsJson } from '../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../database/prepared-query.ts';
 import { mapProvider } from './provider.mapper.ts';
 import { providers, SHIPPING_DAYS_CONSTRAINT, type ProviderRow } from './providers.tables.ts';
@@ -20,7 +21,10 @@ import { providers, SHIPPING_DAYS_CONSTRAINT, type ProviderRow } from './provide
 const selectProvider = definePreparedQuery(
   'select_provider',
   (orm, { id }: Placeholders<{ id: string }>) =>
-    orm.select().from(providers).where(eq(providers.id, id)),
+    orm
+      .select({ provider: selectAsJson(getTableColumns(providers)) })
+      .from(providers)
+      .where(eq(providers.id, id)),
 );
 
 function throwWriteError(error: unknown): never {
@@ -36,7 +40,7 @@ export class ProvidersService {
   constructor(private readonly database: Database) {}
 
   async getProvider(executor: Executor, id: string): Promise<ProviderRow> {
-    return requireRow(await selectProvider(executor, { id }), 'Provider');
+    return requireRow(await selectProvider(executor, { id }), 'Provider').provider;
   }
 
   async listProviders(query: ProviderQuery): Promise<Page<Provider>> {

@@ -139,6 +139,10 @@ describe('Router', () => {
       expect(
         points.map((from) => points.map((to) => router.measureRoute(from, to)?.distanceKm)),
       ).toEqual(distances.map((row) => row.map((distanceKm) => roundHalfUp(distanceKm, 1))));
+      for (const to of points) {
+        const expected = points.map((from) => router.measureRoute(from, to));
+        expect(points.map(router.createRouteMeter(to))).toEqual(expected);
+      }
     });
     fc.assert(property, { seed: 1 });
   });

@@ -1,21 +1,15 @@
-import {
-  calculateFoodDeliveryFee,
-  TARIFFS,
-  type Coordinates,
-  type Restaurant,
-} from '@wantaem/domain';
-import type { RoutingService } from '../../geo/routing.service.ts';
+import { calculateFoodDeliveryFee, TARIFFS, type Restaurant } from '@wantaem/domain';
+import type { RouteMeter } from '../../geo/routing/router.ts';
 import { getProviderPosition } from '../../providers/provider.mapper.ts';
 import type { ProviderRow } from '../../providers/providers.tables.ts';
 
-/** The figures of both the restaurant list and the order. Null when no road leads to `dropoff`. */
+/** The figures of both the restaurant list and the order. Null when no road leads to the drop-off. */
 export function estimateDelivery(
-  routing: RoutingService,
   restaurant: ProviderRow,
-  dropoff: Coordinates,
+  measureRoute: RouteMeter,
 ): Restaurant['delivery'] {
   const position = getProviderPosition(restaurant);
-  const route = position && routing.measureRoute(position, dropoff);
+  const route = position && measureRoute(position);
   if (!route) return null;
   return {
     fee: calculateFoodDeliveryFee(route.distanceKm, TARIFFS),

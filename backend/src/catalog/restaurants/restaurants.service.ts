@@ -7,7 +7,6 @@ import {
   type Coordinates,
   type Menu,
   type MenuQuery,
-  type OpenState,
   type Page,
   type Restaurant,
   type RestaurantQuery,
@@ -15,14 +14,14 @@ import {
 import { and, eq, min, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../common/api-error.ts';
 import { Clock } from '../../common/clock.ts';
+import { findSmallest } from '../../common/find-smallest.ts';
 import { createPage, getPageBounds } from '../../common/pagination.ts';
 import { Database } from '../../database/database.ts';
 import { selectAsJson } from '../../database/json-columns.ts';
 import { definePreparedQuery, type Placeholders } from '../../database/prepared-query.ts';
 import { RoutingService } from '../../geo/routing.service.ts';
-import { getProviderPosition, mapProviderSummary } from '../../providers/provider.mapper.ts';
+import { getProviderPosition } from '../../providers/provider.mapper.ts';
 import { ProvidersService } from '../../providers/providers.service.ts';
-import type { ProviderRow } from '../../providers/providers.tables.ts';
 import { catalogItems, isListedDish } from '../catalog.tables.ts';
 import { itemColumns, mapItem } from '../items/item.mapper.ts';
 import {
@@ -31,8 +30,8 @@ import {
   matchesPattern,
   type SearchPattern,
 } from '../search-terms.ts';
-import { estimateDelivery } from './delivery.ts';
 import { RestaurantDirectory, type DirectoryEntry } from './restaurant-directory.ts';
+import { mapRestaurant } from './restaurant.mapper.ts';
 
 type Match = DirectoryEntry & Pick<Restaurant, 'matchingDish'>;
 
@@ -78,7 +77,7 @@ export class RestaurantsService {
 
   async listRestaurants(query: RestaurantQuery): Promise<Page<Restaurant>> {
     const { q, cuisine = '', near } = query;
-    const { beforeSequence } = getPageBounds(query);
+    const { beforeSequence, rowLimit } = getPageBounds(query);
     const cuisineKey = normalizeSearchText(cuisine);
     const entries = (await this.directory.getEntries()).filter(
       (entry) => !cuisine || entry.cuisineKeys.includes(cuisineKey),
@@ -88,11 +87,12 @@ export class RestaurantsService {
       : entries;
     const rows = matches
       .map((match) => ({ match, sequence: calculateSortKey(match, near) }))
-      .filter((row) => row.sequence < beforeSequence)
-      .sort((left, right) => right.sequence - left.sequence);
-    return createPage(rows, query, ({ match }) => ({
+      .filter((row) => row.sequence < beforeSequence);
+    const pageRows = findSmallest(rows, rowLimit, (row) => -row.sequence);
+    const measureRoute = near && this.routing.createRouteMeter(near);
+    return createPage(pageRows, query, ({ match }) => ({
       matchingDish: match.matchingDish,
-      ...this.mapRestaurant(match.restaurant, match.openState, near),
+      ...mapRestaurant(match.restaurant, match.openState, measureRoute),
     }));
   }
 
@@ -100,10 +100,11 @@ export class RestaurantsService {
   async listCuisines(): Promise<Page<string>> {
     const entries = await this.directory.getEntries();
     const cuisines = new Map<string, { name: string; count: number }>();
-    for (const name of entries.flatMap((entry) => entry.restaurant.cuisines)) {
-      const key = normalizeSearchText(name);
-      const cuisine = cuisines.get(key) ?? { name, count: 0 };
-      cuisines.set(key, { ...cuisine, count: cuisine.count + 1 });
+    for (const { restaurant, cuisineKeys } of entries) {
+      cuisineKeys.forEach((key, index) => {
+        const { name = restaurant.cuisines[index] ?? key, count = 0 } = cuisines.get(key) ?? {};
+        cuisines.set(key, { name, count: count + 1 });
+      });
     }
     const sortedCuisines = [...cuisines.values()].sort((left, right) => right.count - left.count);
     return {
@@ -118,7 +119,7 @@ export class RestaurantsService {
     const rows = await selectMenuItems(this.database, { id });
     const openState = getOpenState(restaurant, this.clock.now());
     return {
-      restaurant: this.mapRestaurant(restaurant, openState, near),
+      restaurant: mapRestaurant(restaurant, openState, near && this.routing.createRouteMeter(near)),
       items: rows.map(({ item }) => mapItem(item)),
     };
   }
@@ -134,23 +135,5 @@ export class RestaurantsService {
       const matchingDish = dishNames.get(entry.restaurant.id);
       return matchingDish ? { matchingDish, ...entry } : [];
     });
-  }
-
-  private mapRestaurant(
-    row: ProviderRow,
-    { isOpen, nextOpenAt }: OpenState,
-    near?: Coordinates,
-  ): Restaurant {
-    const { description, cuisines, lat, lng } = row;
-    return {
-      description,
-      cuisines,
-      lat,
-      lng,
-      isOpen,
-      nextOpenAt: nextOpenAt?.toISOString() ?? null,
-      delivery: near ? estimateDelivery(this.routing, row, near) : null,
-      ...mapProviderSummary(row),
-    };
   }
 }

@@ -13,11 +13,17 @@ function driveAlongEdge(from: Vertex, to: Vertex): Path {
   return isDrivable ? createLeg(from, to) : NO_PATH;
 }
 
-/** The shortest ascent from `vertex` to each of its ancestors, or descent from it, by depth. */
-function searchAncestors(
-  vertex: Vertex,
-  direction: 'ascents' | 'descents',
-): (Shortcut | undefined)[] {
+/** One end of a route. It does not depend on the other end, so many routes can share it. */
+export interface RouteEnd {
+  vertex: Vertex;
+  /** The shortest ascent from `vertex` to each of its ancestors, or descent from it, by depth. */
+  shortcuts: (Shortcut | undefined)[];
+}
+
+export type Direction = 'ascents' | 'descents';
+
+/** Needs a contracted graph. `vertex` may lie in the middle of its edge. */
+export function searchAncestors(vertex: Vertex, direction: Direction): RouteEnd {
   const isAscent = direction === 'ascents';
   const { start, end, vertices } = vertex.edge;
   const shortcuts = new Array<Shortcut | undefined>(Math.max(start.depth, end.depth) + 1);
@@ -39,15 +45,13 @@ function searchAncestors(
       shortcuts[ancestor.depth] = { ancestor, path };
     }
   }
-  return shortcuts;
+  return { vertex, shortcuts };
 }
 
-/** Needs a contracted graph. `origin` and `destination` may lie in the middle of their edges. */
-export function findShortestPath(origin: Vertex, destination: Vertex): Path | null {
-  const descents = searchAncestors(destination, 'descents');
-  let shortestPath = driveAlongEdge(origin, destination);
-  for (const ascent of searchAncestors(origin, 'ascents')) {
-    const descent = ascent && descents[ascent.ancestor.depth];
+export function findShortestPath(origin: RouteEnd, destination: RouteEnd): Path | null {
+  let shortestPath = driveAlongEdge(origin.vertex, destination.vertex);
+  for (const ascent of origin.shortcuts) {
+    const descent = ascent && destination.shortcuts[ascent.ancestor.depth];
     if (!descent || descent.ancestor !== ascent.ancestor) continue;
     if (ascent.path.distanceKm + descent.path.distanceKm < shortestPath.distanceKm)
       shortestPath = joinPaths(ascent.path, descent.path);

@@ -17,7 +17,7 @@ export class FoodHandler extends CartHandler {
   }
 
   protected calculateDelivery(restaurant: ProviderRow, dropoff: Coordinates): DeliveryTerms {
-    const delivery = estimateDelivery(this.routing, restaurant, dropoff);
+    const delivery = estimateDelivery(restaurant, this.routing.createRouteMeter(dropoff));
     if (!delivery) throw new ApiError('NO_ROUTE');
     const { fee: deliveryFee, ...route } = delivery;
     return { deliveryFee, ...route };
