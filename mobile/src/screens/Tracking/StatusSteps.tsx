@@ -34,7 +34,7 @@ export function StatusSteps({ order }: { order: Order }): ReactElement {
     >
       <OrderProgressBar order={order} />
       {width / labels.length >= MIN_STEP_WIDTH * fontScale ? (
-        <Row gap="xs">
+        <Row gap="xs" style={styles.labels}>
           {labels.map((label, index) => (
             <Text
               key={label}
@@ -60,4 +60,8 @@ export function StatusSteps({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, stepLabel: { fontSize: 12 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  labels: { alignItems: 'flex-start' },
+  stepLabel: { fontSize: 12 },
+});

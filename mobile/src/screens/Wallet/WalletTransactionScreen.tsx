@@ -45,12 +45,11 @@ function TransactionDetail({ transaction }: { transaction: WalletTransaction }) 
       </Column>
       <Card>
         <DetailRow label={t('wallet.detail.date')} value={formatDateTime(transaction.createdAt)} />
-        {reference ? (
-          <DetailRow
-            label={t('bank.reference')}
-            value={bankTransferId ? formatReference(reference) : reference}
-          />
-        ) : null}
+        {bankTransferId ? (
+          <DetailRow label={t('bank.reference')} value={formatReference(reference)} />
+        ) : (
+          reference !== '' && <DetailRow label={t('wallet.detail.orderNumber')} value={reference} />
+        )}
         {balanceAfter !== null && (
           <AmountRow label={t('wallet.detail.balanceAfter')} amount={balanceAfter} />
         )}
