@@ -27,7 +27,8 @@ function useSignInRequest(path: string): (input: object) => Promise<void> {
 }
 
 function useSignInMutation<Input extends object>(path: string): AuthMutation<Input> {
-  return useMutation<void, ApiError, Input>({ mutationFn: useSignInRequest(path) });
+  const signIn = useSignInRequest(path);
+  return useMutation({ mutationFn: (input) => signIn(input) });
 }
 
 export function useSendSignInCodeMutation(): AuthMutation<PhoneStartInput> {

@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding } from '../../platform';
 import { createStyles, spacing } from '../../theme';
+import { KeyboardSpacer } from '../KeyboardSpacer';
 import { Column, Row } from '../layout';
 import { BottomPanel } from '../sheet/BottomPanel';
 
@@ -46,11 +47,7 @@ export function MapLayout({
   const [bottom, setBottom] = useState(0);
   const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       <View onLayout={measureScreen} style={styles.screen}>
         {renderMap(padding)}
         <Column
@@ -75,7 +72,8 @@ export function MapLayout({
         />
         {dropdown ? <View style={[styles.dropdown, { top }]}>{dropdown}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+      <KeyboardSpacer />
+    </View>
   );
 }
 
