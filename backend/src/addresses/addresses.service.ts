@@ -29,7 +29,20 @@ export class AddressesService {
     return createPage(rows, query, mapAddress);
   }
 
+  /** The same label on the same pin updates that address, so a repeated request adds no copy. */
   async createAddress(userId: string, input: AddressInput): Promise<Address> {
+    const [existing] = await this.database.orm
+      .select({ id: addresses.id })
+      .from(addresses)
+      .where(
+        and(
+          eq(addresses.userId, userId),
+          eq(addresses.label, input.label),
+          eq(addresses.lat, input.lat),
+          eq(addresses.lng, input.lng),
+        ),
+      );
+    if (existing) return this.updateAddress(userId, existing.id, input);
     const rows = await this.database.orm
       .insert(addresses)
       .values({ ...input, userId })

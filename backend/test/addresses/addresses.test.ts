@@ -22,6 +22,13 @@ test('creates, lists, updates and deletes an address', async () => {
   expect((await customer.get('/addresses')).items).toEqual([]);
 });
 
+test('stores one address when the request is repeated after a lost response', async () => {
+  const customer = await createCustomer(server);
+  const address = await customer.post('/addresses', HOME);
+  await customer.post('/addresses', HOME);
+  expect((await customer.get('/addresses')).items).toEqual([address]);
+});
+
 test('paginates addresses, newest first', async () => {
   const customer = await createCustomer(server);
   for (const label of ['A', 'B', 'C']) await customer.post('/addresses', { ...HOME, label });

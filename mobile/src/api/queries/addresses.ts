@@ -36,8 +36,8 @@ export function useSaveAddressMutation(
         : api.post<Address>('/addresses', input),
     onSuccess: (saved) =>
       queryClient.setQueryData<Address[]>(queryKeys.addresses, (addresses = []) =>
-        addressId
-          ? addresses.map((address) => (address.id === addressId ? saved : address))
+        addresses.some(({ id }) => id === saved.id)
+          ? addresses.map((address) => (address.id === saved.id ? saved : address))
           : [saved, ...addresses],
       ),
     onSettled: () => refreshQueries(queryClient, queryKeys.addresses),

@@ -26,7 +26,7 @@ function StopRow({ purpose, address, prompt, onSelect }: StopRowProps) {
   return (
     <Touchable
       label={address ? joinLabels(t(`addresses.stops.${purpose}`), text, address.notes) : text}
-      onPress={() => openAddressPicker({ purpose, address, onSelect })}
+      onPress={() => openAddressPicker({ purpose, prompt, address, onSelect })}
       style={styles.row}
     >
       <StopMarker kind={purpose} />

@@ -3,6 +3,8 @@ import type { AddressPurpose, SelectedAddress } from './selectedAddress';
 
 interface AddressRequest {
   purpose: AddressPurpose;
+  /** Replaces the purpose's title. */
+  prompt?: string;
   /** The current value, whose pin and notes the customer can adjust. */
   address: SelectedAddress | null;
   onSelect: (address: SelectedAddress) => void;

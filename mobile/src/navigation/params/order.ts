@@ -1,7 +1,11 @@
 import type { Address } from '@wantaem/domain';
 import type { AddressPurpose, SelectedAddress } from '../../components/address/selectedAddress';
 
-type AddressPickerParams = { purpose: AddressPurpose; address: SelectedAddress | null };
+type AddressPickerParams = {
+  purpose: AddressPurpose;
+  address: SelectedAddress | null;
+  prompt?: string;
+};
 
 export type OrderParamList = {
   Addresses: undefined;

@@ -30,7 +30,7 @@ export function AddressPickerScreen({ route }: ScreenProps<'AddressPicker'>): Re
   }
   return (
     <Screen
-      title={t(`addresses.prompts.${route.params.purpose}`)}
+      title={route.params.prompt ?? t(`addresses.prompts.${route.params.purpose}`)}
       toolbar={
         <SearchField
           label={t('addresses.search.label')}

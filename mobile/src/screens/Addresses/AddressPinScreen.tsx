@@ -15,7 +15,7 @@ const formSchema = addressSnapshotSchema.pick({ notes: true });
 const PICKER_SCREEN_COUNT = 2;
 
 export function AddressPinScreen({ route }: ScreenProps<'AddressPin'>): ReactElement {
-  const { purpose, address } = route.params;
+  const { purpose, prompt, address } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pin = usePin(address);
@@ -34,7 +34,7 @@ export function AddressPinScreen({ route }: ScreenProps<'AddressPin'>): ReactEle
   return (
     <PinEditor
       pin={pin}
-      title={t(`addresses.prompts.${purpose}`)}
+      title={prompt ?? t(`addresses.prompts.${purpose}`)}
       footer={
         <Button
           label={t('addresses.pin.confirm')}
