@@ -3,17 +3,11 @@ import { sizes } from '../theme';
 import { Circle } from './Circle';
 import { Text } from './Text';
 
-export function Avatar({
-  name,
-  size = sizes.roundButton,
-}: {
-  name: string;
-  size?: number;
-}): ReactElement {
+export function Avatar({ name }: { name: string }): ReactElement {
   const [initial = ''] = name;
   return (
-    <Circle size={size} color="accentSurface">
-      <Text aria-hidden variant={size > sizes.serviceButton ? 'display' : 'label'} color="accent">
+    <Circle size={sizes.roundButton} color="accentSurface">
+      <Text aria-hidden variant="label" color="accent">
         {initial.toUpperCase()}
       </Text>
     </Circle>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../theme';
@@ -20,14 +20,14 @@ export function ChipRow<Value extends string | number | null | undefined>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const centersRef = useRef(new Map<Value, number>());
+  const [centers, setCenters] = useState(() => new Map<Value, number>());
+  const selectedCenter = centers.get(value) ?? 0;
   const { width } = useWindowDimensions();
   const animated = !useReducedMotion();
 
   useEffect(() => {
-    const x = Math.max(0, (centersRef.current.get(value) ?? 0) - width / 2);
-    scrollRef.current?.scrollTo({ x, animated });
-  }, [value, width, animated]);
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated });
+  }, [selectedCenter, width, animated]);
 
   return (
     <ScrollView
@@ -46,7 +46,9 @@ export function ChipRow<Value extends string | number | null | undefined>({
           label={option.label}
           isSelected={option.value === value}
           onLayout={({ nativeEvent: { layout } }) =>
-            centersRef.current.set(option.value, layout.x + layout.width / 2)
+            setCenters((previous) =>
+              new Map(previous).set(option.value, layout.x + layout.width / 2),
+            )
           }
           onPress={() => onChange(option.value)}
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Circle } from './Circle';
@@ -7,6 +7,8 @@ import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrations';
 import { Column } from './layout';
 import { Text } from './Text';
+
+const SHORT_WINDOW_HEIGHT = 720;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -21,10 +23,11 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const circleSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 90 : 132;
   return (
     <Column gap="lg" style={styles.container}>
-      <Circle size={132}>
-        <Illustration name={illustration} size={80} />
+      <Circle size={circleSize}>
+        <Illustration name={illustration} size={circleSize * 0.6} />
       </Circle>
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">

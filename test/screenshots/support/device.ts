@@ -87,14 +87,18 @@ export class Device {
   }
 
   async waitUntilIdle(isLoading = false) {
-    const skeletonLabel = isLoading ? null : this.translations.get('common.loading');
+    const skeletonLabel = this.translations.get('common.loading');
     const listPendingUrls = () =>
       [...this.pendingRequests]
         .filter((request) => !isLoading || !isApiRequest(request))
         .map((request) => request.url());
     do {
       await expect.poll(listPendingUrls, { timeout: TIMEOUT_MS }).toEqual([]);
-      await this.page.evaluate(waitForRendering, { skeletonLabel, timeoutMs: TIMEOUT_MS });
+      await this.page.evaluate(waitForRendering, {
+        isLoading,
+        skeletonLabel,
+        timeoutMs: TIMEOUT_MS,
+      });
     } while (listPendingUrls().length > 0);
   }
 

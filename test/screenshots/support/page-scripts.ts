@@ -1,7 +1,7 @@
 // Playwright serialises these functions into the page, so they cannot use anything outside them.
 
 /** Resolves once fonts, images and maps have loaded and the document has stopped changing. */
-export async function waitForRendering({ skeletonLabel, timeoutMs }) {
+export async function waitForRendering({ isLoading, skeletonLabel, timeoutMs }) {
   const getPendingReason = () => {
     const queryVisible = (selector: string) =>
       [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
@@ -9,7 +9,8 @@ export async function waitForRendering({ skeletonLabel, timeoutMs }) {
     if (document.fonts.status !== 'loaded') return 'fonts';
     if (queryVisible('img').some((image) => !image.complete && isInViewport(image))) return 'image';
     if (queryVisible('[data-testid=map]:not(:has([data-idle]))').length > 0) return 'map';
-    if (queryVisible(`[aria-label="${skeletonLabel}"]`).length > 0) return 'skeleton';
+    const indicators = queryVisible(`[aria-label="${skeletonLabel}"], [aria-busy=true]`);
+    if (!isLoading && indicators.length > 0) return 'loading indicator';
     const isRunning = (animation: Animation) =>
       animation.playState === 'running' && animation.effect.getTiming().iterations !== Infinity;
     return document.getAnimations().some(isRunning) ? 'animation' : null;

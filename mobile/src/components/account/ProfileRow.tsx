@@ -1,8 +1,9 @@
 import { formatPhone } from '@wantaem/domain';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileQuery } from '../../api/queries/profile';
-import { Avatar } from '../Avatar';
+import { IconCircle } from '../IconCircle';
 import { joinLabels } from '../joinText';
 import { ListRow, type ListRowProps } from '../ListRow';
 
@@ -16,7 +17,7 @@ export function ProfileRow(props: Pick<ListRowProps, 'onPress' | 'isDisabled'>):
       title={user?.name ?? t('common.menu.profile')}
       subtitle={contact}
       numberOfLines={1}
-      leading={<Avatar name={user?.name ?? ''} size={54} />}
+      leading={<IconCircle icon={UserRound} tone="accent" size={54} />}
       {...props}
     />
   );

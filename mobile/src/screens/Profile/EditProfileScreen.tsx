@@ -1,5 +1,6 @@
 import { parsePhone, type User } from '@wantaem/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +10,11 @@ import {
   useUpdateProfileMutation,
 } from '../../api/queries/profile';
 import {
-  Avatar,
   Button,
   DiscardChangesSheet,
   ErrorBanner,
   FormTextField,
+  IconCircle,
   PHONE_INPUT_PROPS,
   Screen,
   showToast,
@@ -81,7 +82,7 @@ function EditProfileForm({ user }: { user: User }) {
       }
     >
       <View style={{ alignItems: 'center', padding: spacing.sm }}>
-        <Avatar name={user.name} size={84} />
+        <IconCircle icon={UserRound} tone="accent" size={84} />
       </View>
       <FormTextField
         {...NAME_INPUT_PROPS}
