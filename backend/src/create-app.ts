@@ -1,7 +1,6 @@
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
 import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module.ts';
@@ -62,7 +61,6 @@ export async function createApp(
     strictTransportSecurity(),
     xContentTypeOptions(),
     preventCaching,
-    compression(),
   );
   app.useBodyParser('json', { limit: '256kb' });
   app.useGlobalPipes(createValidationPipe());

@@ -2,6 +2,7 @@ import type { NestApplicationOptions } from '@nestjs/common';
 import { ExpressAdapter } from '@nestjs/platform-express';
 import type { Express } from 'express';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
+import { sendJson } from './send-json.ts';
 
 /**
  * Has Node create requests and responses with Express's prototypes. Otherwise Express replaces
@@ -13,6 +14,7 @@ export class HttpAdapter extends ExpressAdapter {
     // Also installs the middleware of `return503OnClosing`.
     super.initHttpServer(options);
     const app = this.getInstance<Express>();
+    app.response.json = sendJson;
     class Request extends IncomingMessage {}
     class Response extends ServerResponse {}
     Object.setPrototypeOf(Request.prototype, app.request);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createCustomer } from '../support/actors.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -49,4 +50,28 @@ test('serves an OpenAPI document with the response schemas', async () => {
   expect(paths['/health'].get.responses[200].content['application/json'].schema).toMatchObject({
     required: ['status'],
   });
+});
+
+test.each([
+  ['gzip, deflate, br', 'gzip'],
+  ['gzip;q=0', null],
+  ['identity', null],
+])('for Accept-Encoding "%s", encodes a large body as %s', async (accepted, expected) => {
+  const customer = await createCustomer(server);
+  const address = { label: '家', text: 'é'.repeat(100), lat: -17.74, lng: 168.31 };
+  for (let index = 0; index < 6; index++) await customer.post('/addresses', address);
+  const response = await fetch(`${server.url}/addresses`, {
+    headers: { Authorization: `Bearer ${customer.accessToken}`, 'Accept-Encoding': accepted },
+  });
+  expect(response.headers.get('Content-Encoding')).toBe(expected);
+  expect(response.headers.get('Content-Type')).toBe('application/json; charset=utf-8');
+  expect(response.headers.get('Vary')).toBe('Accept-Encoding');
+  expect((await response.json()).items).toMatchObject(Array(6).fill(address));
+});
+
+test('allows scripts on the documentation page only', async () => {
+  const getPolicy = async (path: string) =>
+    (await fetch(server.url + path)).headers.get('Content-Security-Policy');
+  expect(await getPolicy('/health')).toBe("default-src 'none'");
+  expect(await getPolicy('/docs')).toContain("script-src 'self'");
 });
