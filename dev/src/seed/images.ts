@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
-export const TINTS = {
+const TINTS = {
   amber: '#6B4A32',
   brown: '#5A4636',
   teal: '#33504F',

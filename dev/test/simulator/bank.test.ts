@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { createFileForm } from '../../../backend/test/support/api-client.ts';
 import { placeOrder } from '../../../backend/test/support/orders.ts';
-import { composeTile, TILE_SIDES } from '../../src/seed/images.ts';
+import { composeTile } from '../../src/seed/images.ts';
 import { RIDE_TO_AIRPORT } from '../../src/seed/order-inputs.ts';
 import { it, LONG_TICK_MS } from './simulator-test.ts';
 
@@ -15,7 +15,7 @@ it('confirms a top-up only after its slip', async ({ customer, runner }) => {
   await runner.runTick(LONG_TICK_MS);
   expect(await customer.get('/wallet')).toMatchObject({ balance: 0 });
 
-  const slip = await composeTile('🧾', 'teal', TILE_SIDES.thumbnail);
+  const slip = await composeTile('🧾', 'teal', 'thumbnail');
   await customer.post(`/wallet/topups/${id}/slip`, createFileForm(slip));
   await runner.runTick(LONG_TICK_MS);
   expect(await customer.get('/wallet')).toMatchObject({ balance: 2000 });

@@ -12,7 +12,7 @@ import { PERSISTED_RESOURCES, queryKeys } from './queryKeys';
 const CACHE_VERSION = '1';
 
 /** Android cannot read a row over 2 MB, and one UTF-16 code unit takes up to 3 bytes. */
-export const MAX_CACHE_LENGTH = 600_000;
+const MAX_CACHE_LENGTH = 600_000;
 
 /** What Home needs. These are kept first, and then the most recently updated entries. */
 const ESSENTIAL_KEYS = [
