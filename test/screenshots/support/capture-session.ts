@@ -3,7 +3,7 @@ import { appendFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { expect } from 'vitest';
-import type { AppOptions } from '../../support/browser-test.ts';
+import type { AppOptions } from '../../support/context-options.ts';
 import { Device, type OpenApp, type Role } from './device.ts';
 import { PASSES } from './passes.ts';
 

@@ -1,7 +1,7 @@
 import type { DeviceSettings } from '@wantaem/dev';
 import type { Page, Request } from 'playwright-core';
 import { expect } from 'vitest';
-import type { AppOptions } from '../../support/browser-test.ts';
+import type { AppOptions } from '../../support/context-options.ts';
 import { findAxeViolations } from '../../support/page-checks.ts';
 import { findTextDefects, type Finding } from './findings.ts';
 import { scrollToEnd, waitForRendering } from './page-scripts.ts';
