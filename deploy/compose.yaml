@@ -25,6 +25,8 @@ services:
       context: ..
       dockerfile: deploy/Dockerfile
     env_file: .env
+    # Node sizes its heap from this limit; without one it keeps far more garbage.
+    mem_limit: 1g
     environment:
       DATABASE_URL: postgres://wantaem:${POSTGRES_PASSWORD}@postgres/wantaem
       TRUST_PROXY: '1'

@@ -81,8 +81,9 @@ test(
     });
     const shop = await createShop(cluster);
     const clients = [];
-    for (let seed = 0; seed < CLIENT_COUNT; seed++)
+    for (let seed = 0; seed < CLIENT_COUNT; seed++) {
       clients.push(await createClient(cluster, shop, seed));
+    }
 
     for (let index = 0; index < ROUND_COUNT; index++) await runRound(cluster, clients, index);
 

@@ -96,8 +96,9 @@ describe.each(TRANSPORTS)('two instances with the $name adapter', ({ environment
     await expect.poll(() => customer.get('/orders?state=active')).toMatchObject({ items: [] });
 
     expect((await customer.get('/wallet')).balance).toBe(INITIAL_BALANCE - paidOutAmount + 500);
-    for (const { id, status } of orders)
+    for (const { id, status } of orders) {
       await waitForEvent(socket, 'status', { orderId: id, status });
+    }
     await flushEvents(cluster, customer.id, socket);
     expect(getReceivedEvents(socket, 'status')).toHaveLength(orders.length);
     expect(

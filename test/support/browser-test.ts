@@ -40,8 +40,9 @@ export function createBrowserTest<Server extends { appUrl: string; close(): Prom
 
       return async ({ hasMapTiles = false, onPageCreated, ...options }: AppOptions = {}) => {
         const context = await browser.newContext(createContextOptions(server.appUrl, options));
-        if (!hasMapTiles)
+        if (!hasMapTiles) {
           await context.route('**/*.pbf', (route) => route.fulfill({ status: 204 }));
+        }
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => pageErrors.push(error));

@@ -18,8 +18,14 @@ async function runAxe() {
     for (let box = element.parentElement; box; box = box.parentElement) {
       if (!getComputedStyle(box).overflow.includes('auto')) continue;
       const bounds = box.getBoundingClientRect();
-      if (top < bounds.top || bottom > bounds.bottom || left < bounds.left || right > bounds.right)
+      if (
+        top < bounds.top ||
+        bottom > bounds.bottom ||
+        left < bounds.left ||
+        right > bounds.right
+      ) {
         return true;
+      }
     }
     return false;
   }

@@ -35,8 +35,9 @@ function getInitialState(
 }
 
 function assertPriceConfirmed({ total, couponError }: PricedOrder, expectedTotal: number): void {
-  if (couponError)
+  if (couponError) {
     throw new ApiError(couponError.code, { details: { minSubtotal: couponError.minSubtotal } });
+  }
   if (total !== expectedTotal) throw new ApiError('PRICE_CHANGED', { details: { total } });
 }
 
@@ -59,8 +60,9 @@ async function assertUnpaidOrderAllowed(
   if (
     statuses.length > POLICY.maxUnpaidOrderCount ||
     awaitingPaymentCount > POLICY.maxAwaitingPaymentOrderCount
-  )
+  ) {
     throw new ApiError('TOO_MANY_UNPAID_ORDERS');
+  }
 }
 
 @Injectable()

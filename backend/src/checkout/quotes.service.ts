@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   calculateTotal,
   MAX_AMOUNT,
+  quoteSchema,
   type OrderInput,
   type Quote,
   type RideClass,
@@ -97,34 +98,9 @@ export class QuotesService {
 
   async createQuote(userId: string, input: OrderInput): Promise<Quote> {
     const pricedOrder = await this.priceOrder(this.database, userId, input, this.clock.now());
-    const {
-      subtotal,
-      deliveryFee,
-      discount,
-      total,
-      priceLines,
-      items,
-      couponCode,
-      couponError,
-      distanceKm,
-      minutes,
-      expectedDeliveryAt,
-    } = pricedOrder;
     const pickupEtaMinutes = await this.estimatePickupMinutes(pricedOrder);
-    return {
-      subtotal,
-      deliveryFee,
-      discount,
-      total,
-      priceLines,
-      items,
-      couponCode,
-      couponError,
-      distanceKm,
-      minutes,
-      expectedDeliveryAt,
-      pickupEtaMinutes,
-    };
+    // Parsing drops the fields that only the order needs.
+    return quoteSchema.parse({ ...pricedOrder, pickupEtaMinutes });
   }
 
   private async estimatePickupMinutes({

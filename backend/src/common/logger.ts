@@ -13,8 +13,9 @@ export const REQUEST_ID_HEADER = 'X-Request-Id';
 
 /** Omits a failed query's parameters and row values, which may be personal data or secrets. */
 function serializeError(error: unknown): unknown {
-  if (error instanceof DrizzleQueryError)
+  if (error instanceof DrizzleQueryError) {
     return { query: error.query, cause: serializeError(error.cause) };
+  }
   if (!(error instanceof Error)) return error;
   return { message: error.message, stack: error.stack, cause: serializeError(error.cause) };
 }

@@ -89,8 +89,9 @@ export class DispatchService {
       }
       const driverId = order.service === 'food' ? order.courierId : order.providerId;
       if (driverId && driverId !== providerId) throw createNotFoundError('Order');
-      if (!canTransition(order, 'rejected', 'provider'))
+      if (!canTransition(order, 'rejected', 'provider')) {
         throw createTransitionError(order, 'rejected');
+      }
       await transaction.orm
         .update(orders)
         .set({ declinedDriverIds: [...order.declinedDriverIds, providerId] })
@@ -103,11 +104,13 @@ export class DispatchService {
 
   reportStatus(providerId: string, orderId: string, input: StatusInput): Promise<ProviderOrder> {
     return this.providerOrders.updateOrder(providerId, orderId, async (transaction, order) => {
-      if (![order.providerId, order.courierId].includes(providerId))
+      if (![order.providerId, order.courierId].includes(providerId)) {
         throw createNotFoundError('Order');
+      }
       if (order.status === input.status) return order;
-      if (!canReportStatus(order, providerId, input.status))
+      if (!canReportStatus(order, providerId, input.status)) {
         throw createTransitionError(order, input.status);
+      }
       return this.transitions.transitionOrder(transaction, order, { ...input, actor: 'provider' });
     });
   }

@@ -56,10 +56,11 @@ export class IdempotencyService {
     return this.database.runTransaction(async (transaction) => {
       const previous = await this.claimKey(transaction, { ownerId, key, requestHash });
       if (previous?.requestHash === requestHash) return previous.result as Result;
-      if (previous)
+      if (previous) {
         throw new ApiError(
           previous.requestHash ? 'IDEMPOTENCY_KEY_REUSED' : 'IDEMPOTENCY_KEY_VOIDED',
         );
+      }
       const result = await work(transaction);
       await storeResult(transaction, { ownerId, key, resultJson: JSON.stringify(result) });
       return result;

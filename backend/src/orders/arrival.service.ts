@@ -15,8 +15,9 @@ type OrderProgress = Arrival &
 
 /** Where the provider is heading, or null while nobody is travelling by road for the order. */
 export function getDestination(order: OrderProgress): 'pickup' | 'dropoff' | null {
-  if (order.endedAt || isAwaitingAcceptance(order.status) || order.service === 'service')
+  if (order.endedAt || isAwaitingAcceptance(order.status) || order.service === 'service') {
     return null;
+  }
   if (hasFulfilmentStarted(order)) return order.parcel?.scope === 'regional' ? null : 'dropoff';
   return order.service === 'taxi' || order.service === 'parcel' ? 'pickup' : null;
 }
@@ -51,8 +52,9 @@ export class ArrivalService {
     if (order.endedAt || isAwaitingAcceptance(order.status)) return createArrival(null, now);
     if (statedMinutes !== undefined) return createArrival(statedMinutes, now, true);
     const { arrivalAt, isArrivalStated } = order;
-    if (isArrivalStated && arrivalAt && new Date(arrivalAt) > now)
+    if (isArrivalStated && arrivalAt && new Date(arrivalAt) > now) {
       return { arrivalAt, isArrivalStated };
+    }
     if (order.service === 'food' && !hasFulfilmentStarted(order)) {
       return arrivalAt ? { arrivalAt, isArrivalStated } : createArrival(order.minutes, now);
     }

@@ -34,8 +34,9 @@ export class OrderActionsService {
   rateOrder(userId: string, id: string, stars: number): Promise<Order> {
     return this.updateOrder(id, userId, async (transaction, { status, rating, providerId }) => {
       if (rating === stars) return;
-      if (status !== 'completed' || rating !== null || !providerId)
+      if (status !== 'completed' || rating !== null || !providerId) {
         throw new ApiError('RATING_NOT_ALLOWED');
+      }
       await transaction.orm.update(orders).set({ rating: stars }).where(eq(orders.id, id));
       await this.providers.addRating(transaction, providerId, stars);
     });

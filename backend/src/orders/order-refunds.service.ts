@@ -29,8 +29,9 @@ export class OrderRefundsService {
       });
     }
     const refundableAmount = calculateRefundableAmount(order);
-    if (amount > refundableAmount)
+    if (amount > refundableAmount) {
       throw new ApiError('REFUND_EXCEEDS_PAID', { details: { refundableAmount } });
+    }
     const changes =
       order.status === 'completed'
         ? await this.refundTotal(transaction, order, amount, reason)

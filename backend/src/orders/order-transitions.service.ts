@@ -58,8 +58,9 @@ export class OrderTransitionsService {
     const { status, actor, providerId = order.providerId } = transition;
     // After an outage, an accept can reach an overdue order before the deadline job does.
     const isAcceptable = providerId && !isOverdue(order, transaction.now);
-    if (!canTransition(order, status, actor) || (status === 'accepted' && !isAcceptable))
+    if (!canTransition(order, status, actor) || (status === 'accepted' && !isAcceptable)) {
       throw createTransitionError(order, status);
+    }
     const { orm, now } = transaction;
     const provider = providerId ? await this.providers.getProvider(transaction, providerId) : null;
     const changes: Partial<OrderRow> = {
@@ -114,14 +115,16 @@ export class OrderTransitionsService {
   ): Promise<Partial<OrderRow>> {
     const now = transaction.now.toISOString();
     if (status === 'accepted') return { acceptedAt: now };
-    if (status === 'completed')
+    if (status === 'completed') {
       return { endedAt: now, ...(await this.closing.completeOrder(transaction, order)) };
-    if (isTerminalStatus(status))
+    }
+    if (isTerminalStatus(status)) {
       return {
         endedAt: now,
         endReason: endReason || null,
         ...(await this.closing.releaseOrder(transaction, order, cancelCause)),
       };
+    }
     if (status === 'placed' && order.expectedDeliveryAt) {
       const paymentDelayMs = transaction.now.getTime() - Date.parse(order.createdAt);
       return {

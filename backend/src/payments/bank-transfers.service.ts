@@ -117,8 +117,9 @@ export class BankTransfersService {
     const { id, userId, orderId } = transfer;
     await transaction.orm.update(bankTransfers).set(changes).where(eq(bankTransfers.id, id));
     // A completed top-up is announced by the event of its wallet line, which has the new balance.
-    if (orderId || changes.status !== 'completed')
+    if (orderId || changes.status !== 'completed') {
       await this.wallet.publishWallet(transaction, userId);
+    }
     if (orderId) this.events.publishToUser(transaction, userId, 'order', { orderId });
     return { ...transfer, ...changes };
   }

@@ -69,8 +69,9 @@ export class OrderPaymentsService {
         return null;
       case 'cash': {
         const { amountDue } = await this.ledger.lockWallet(transaction, userId);
-        if (amountDue >= POLICY.cashBlockingAmountDue)
+        if (amountDue >= POLICY.cashBlockingAmountDue) {
           throw new ApiError('CASH_UNAVAILABLE', { details: { amountDue } });
+        }
         return null;
       }
     }

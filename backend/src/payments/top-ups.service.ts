@@ -39,8 +39,9 @@ export class TopUpsService {
         bankTransfers,
         and(eq(bankTransfers.userId, userId), isPendingTopUp),
       );
-      if (pendingCount >= POLICY.topUp.maxPendingCount)
+      if (pendingCount >= POLICY.topUp.maxPendingCount) {
         throw new ApiError('TOO_MANY_PENDING_TOP_UPS');
+      }
       const expiresAt = addMilliseconds(
         transaction.now,
         POLICY.topUp.slipTimeoutDays * DAY_MS,
@@ -81,8 +82,9 @@ export class TopUpsService {
     await this.database.processRows(rows, async (transaction, id) => {
       const { userId } = await this.transfers.getTransfer(transaction, id);
       const transfer = await this.transfers.lockTransfer(transaction, id, userId);
-      if (transfer.status === 'pending' && !transfer.slipPhotoId)
+      if (transfer.status === 'pending' && !transfer.slipPhotoId) {
         await this.transfers.rejectTransfer(transaction, transfer, null);
+      }
     });
   }
 }

@@ -38,8 +38,9 @@ export class WalletService {
 
   async debitWallet(transaction: Transaction, debit: CustomerPosting): Promise<WalletTransaction> {
     const { balance } = await this.ledger.lockWallet(transaction, debit.userId);
-    if (balance < debit.amount)
+    if (balance < debit.amount) {
       throw new ApiError('INSUFFICIENT_BALANCE', { details: { balance } });
+    }
     return this.postWalletLine(transaction, debit, -debit.amount);
   }
 
@@ -78,8 +79,9 @@ export class WalletService {
     walletShare: number,
   ): Promise<void> {
     if (walletShare > 0) await this.postWalletLine(transaction, charge, -walletShare);
-    if (walletShare < charge.amount)
+    if (walletShare < charge.amount) {
       await this.postAmountDue(transaction, charge, walletShare - charge.amount);
+    }
   }
 
   private async collectAmountDue(

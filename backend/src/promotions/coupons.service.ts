@@ -120,8 +120,9 @@ export class CouponsService {
         .from(coupons)
         .where(eq(coupons.code, code))
         .for('no key update');
-      if ((await orm.$count(couponUses, eq(couponUses.code, code))) >= maxUses)
+      if ((await orm.$count(couponUses, eq(couponUses.code, code))) >= maxUses) {
         throw new ApiError('COUPON_EXHAUSTED');
+      }
     }
     await orm.insert(couponUses).values({ code, orderId: order.id, userId: order.userId });
   }

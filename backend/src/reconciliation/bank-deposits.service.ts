@@ -69,8 +69,9 @@ export class BankDepositsService {
   assignDeposit(id: string, bankTransferId: string): Promise<BankDeposit> {
     return this.database.runTransaction(async (transaction) => {
       const deposit = await this.lockDeposit(transaction, id);
-      if (deposit.status === 'matched' && deposit.bankTransferId === bankTransferId)
+      if (deposit.status === 'matched' && deposit.bankTransferId === bankTransferId) {
         return mapDeposit(deposit);
+      }
       if (deposit.status !== 'unmatched') throw createConflictError(deposit);
       return this.matchDeposit(transaction, deposit, bankTransferId);
     });
@@ -80,9 +81,9 @@ export class BankDepositsService {
     return this.database.runTransaction(async (transaction) => {
       const deposit = await this.lockDeposit(transaction, id);
       if (deposit.status === 'reversed') return mapDeposit(deposit);
-      if (deposit.bankTransferId)
+      if (deposit.bankTransferId) {
         await this.settlement.reclaimDeposit(transaction, deposit, deposit.bankTransferId);
-      else await this.postUnmatched(transaction, `deposit:${id}:reversal`, -deposit.amount);
+      } else await this.postUnmatched(transaction, `deposit:${id}:reversal`, -deposit.amount);
       return this.updateDeposit(transaction, deposit, { status: 'reversed' });
     });
   }

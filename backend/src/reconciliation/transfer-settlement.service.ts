@@ -37,7 +37,7 @@ export class TransferSettlementService {
     const orderShare = waitingOrder
       ? Math.min(deposit.amount, transfer.amount - transfer.receivedAmount)
       : 0;
-    if (waitingOrder)
+    if (waitingOrder) {
       await this.postEscrow(
         transaction,
         transfer,
@@ -45,6 +45,7 @@ export class TransferSettlementService {
         'unmatched_deposits',
         orderShare,
       );
+    }
     await this.wallet.creditWallet(transaction, {
       userId: transfer.userId,
       order,
@@ -98,13 +99,14 @@ export class TransferSettlementService {
       const { transfer, order } = await this.lockTransferAndOrder(transaction, transferId);
       if (transfer.status === 'rejected') return this.transfers.mapTransfer(transfer);
       const rejectedTransfer = await this.transfers.rejectTransfer(transaction, transfer, reason);
-      if (order)
+      if (order) {
         await this.transitions.transitionOrder(transaction, order, {
           status: 'cancelled',
           actor: 'operator',
           cancelCause: 'transfer_rejected',
           endReason: reason,
         });
+      }
       return this.transfers.mapTransfer(rejectedTransfer);
     });
   }

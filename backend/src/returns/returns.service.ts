@@ -31,8 +31,9 @@ function assertReturnEligible(
       message: `A return requires a shop order completed within ${POLICY.returnWindowDays} days: service=${order.service}, completedAt=${order.completedAt}`,
     });
   }
-  if (!input.isUnopened)
+  if (!input.isUnopened) {
     throw new ApiError('RETURN_NOT_ELIGIBLE', { message: 'A return requires isUnopened=true' });
+  }
   input.items.forEach(({ orderItemId }, lineIndex) => {
     const qty = countReturnedUnits(input.items, orderItemId);
     const returnableQty = countReturnableUnits(order, returns, orderItemId);

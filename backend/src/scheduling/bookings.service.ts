@@ -61,8 +61,9 @@ export class BookingsService {
       },
       transaction.now,
     );
-    if (!slots.some(({ start, isAvailable }) => isAvailable && start === booking.startsAt))
+    if (!slots.some(({ start, isAvailable }) => isAvailable && start === booking.startsAt)) {
       throw new ApiError('SLOT_UNAVAILABLE');
+    }
     const { rowCount } = await transaction.orm
       .insert(bookings)
       .values(booking)

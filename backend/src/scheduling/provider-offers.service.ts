@@ -19,10 +19,11 @@ export class ProviderOffersService {
 
   async createOffer(providerId: string, input: ServiceOfferInput): Promise<ServiceOffer> {
     const professional = await this.providers.getProvider(this.database, providerId);
-    if (professional.type !== 'professional')
+    if (professional.type !== 'professional') {
       throw new ApiError('FORBIDDEN', {
         message: `Only a professional has offers: type=${professional.type}`,
       });
+    }
     const rows = await this.database.orm
       .insert(serviceOffers)
       .values({ ...input, providerId })

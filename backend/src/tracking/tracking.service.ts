@@ -46,10 +46,11 @@ export class TrackingService {
     const order =
       (await this.storeInBatch(report)).get(report) ??
       (await this.storeReports([report], lockOrders)).get(report);
-    if (order?.endedAt)
+    if (order?.endedAt) {
       throw new ApiError('INVALID_TRANSITION', {
         message: `Order has ended: orderId=${orderId}, status=${order.status}`,
       });
+    }
     if (!order?.lastPing) throw createNotFoundError('Order');
     return order.lastPing;
   }
@@ -115,8 +116,9 @@ export class TrackingService {
       order.status === 'on_trip' ||
       etaMinutes === null ||
       etaMinutes > NEARBY_MINUTES
-    )
+    ) {
       return false;
+    }
     await this.notifications.createNotification(transaction, order.userId, {
       kind: 'provider_nearby',
       orderId: order.id,

@@ -57,8 +57,9 @@ test('stops at SMS_DAILY_LIMIT, not counting messages that the gateway refused',
   });
   const working = await startInstance(server.databaseUrl, { environment });
   const statuses = [];
-  for (const instance of [failing, failing, working, working, working])
+  for (const instance of [failing, failing, working, working, working]) {
     statuses.push(await getSmsStatus(instance));
+  }
   expect(statuses).toEqual([503, 503, 204, 204, 429]);
 });
 

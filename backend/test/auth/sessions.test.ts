@@ -43,8 +43,9 @@ test('keeps the customer signed in when a refresh response is lost', async () =>
 test('returns usable tokens to each of five concurrent refreshes', async () => {
   const customer = await createCustomer(server);
   const results = await Promise.all(Array.from({ length: 5 }, () => refreshTokens(customer)));
-  for (const tokens of results)
+  for (const tokens of results) {
     expect(await getProfileStatus(await refreshTokens(tokens))).toBe(200);
+  }
 });
 
 test('ends only that session when a token is reused after its successor', async () => {

@@ -26,8 +26,9 @@ it('finds a word despite any one added, missing, wrong or swapped letter', async
         letter + tail.slice(1),
         tail[1] + tail[0] + tail.slice(2),
       ];
-      for (const editedTail of editedTails)
+      for (const editedTail of editedTails) {
         expect(await searchTitles([word], head + editedTail)).toEqual([word]);
+      }
     },
   );
   await fc.assert(property, { seed: 4, numRuns: 300 });

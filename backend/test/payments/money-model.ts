@@ -29,8 +29,9 @@ export class MoneyModel {
     );
     if (method === 'wallet' ? !this.debitBalance(total) : unpaidOrders.length >= 10) return false;
     if (method === 'cash' && this.amountDue >= 1000) return false;
-    if (method === 'bank' && unpaidOrders.filter(({ stage }) => stage === 'awaiting').length >= 3)
+    if (method === 'bank' && unpaidOrders.filter(({ stage }) => stage === 'awaiting').length >= 3) {
       return false;
+    }
     this.orders.push({
       method,
       total,

@@ -70,8 +70,9 @@ test('lists public coupons and those entered by code, until they are used up', a
 test('limits guessing after 10 unknown codes, but not ordering without a code', async () => {
   const customer = await createCustomer(server);
   const couponCode = await createCoupon(operator);
-  for (let index = 0; index < 10; index++)
+  for (let index = 0; index < 10; index++) {
     await customer.post('/quotes', { ...RIDE, couponCode: `GUESS${index}` });
+  }
   await expect(customer.post('/coupons', { code: couponCode })).rejects.toMatchObject({
     statusCode: 429,
   });

@@ -62,8 +62,9 @@ describe.each(REDIS_URL ? ['PostgreSQL', 'Redis'] : ['PostgreSQL'])('through %s'
     ];
     const ticketIds = Array.from({ length: 200 }, () => randomUUID());
     await publishEvents(server, customer.id, ticketIds);
-    for (const socket of sockets)
+    for (const socket of sockets) {
       await waitForEvent(socket, 'ticket', { ticketId: ticketIds.at(-1) });
+    }
     await publishEvents(server, customer.id, ['last']);
     for (const socket of sockets.toReversed()) {
       await waitForEvent(socket, 'ticket', { ticketId: 'last' });

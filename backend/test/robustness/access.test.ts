@@ -40,8 +40,9 @@ beforeAll(async () => {
   clientsByRole.customer.push(await createCustomer(server));
   // A nearby driver is offered the order, and so gets 409 when another driver has taken it.
   const { lat, lng } = LUGANVILLE;
-  for (const type of providerTypeSchema.options)
+  for (const type of providerTypeSchema.options) {
     clientsByRole.provider.push(await createProvider(server, { type, lat, lng }));
+  }
 });
 
 test('each route allows the roles that its path implies', () => {

@@ -87,8 +87,9 @@ describe('lists', () => {
   });
 
   test.each(listRoutes)('%s responds as documented when it has items', async (_name, route) => {
-    for (const client of owners[route.roles[0]])
+    for (const client of owners[route.roles[0]]) {
       createResponseCheck(route)({ status: 200, body: await client.get(route.path) });
+    }
   });
 
   test.each(listRoutes.filter(([, { roles }]) => roles[0] === 'customer'))(
@@ -103,8 +104,9 @@ describe('lists', () => {
     "%s holds nothing of another provider's",
     async (_name, { path }) => {
       const merchant = await createMerchant(server);
-      for (const query of ['', '?state=available'])
+      for (const query of ['', '?state=available']) {
         expect((await merchant.get(path + query)).items).toEqual([]);
+      }
     },
   );
 });

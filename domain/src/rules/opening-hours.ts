@@ -36,8 +36,9 @@ export function getOpenState(
   provider: { isOpen: boolean; openingHours: OpeningHours | null },
   now: Date,
 ): OpenState {
-  if (!provider.isOpen || !provider.openingHours)
+  if (!provider.isOpen || !provider.openingHours) {
     return { isOpen: provider.isOpen, nextOpenAt: null };
+  }
   // Starts at yesterday, whose last period may run past midnight.
   for (let dayOffset = -1; dayOffset <= 7; dayOffset++) {
     const date = getVanuatuDate(addMilliseconds(now, dayOffset * DAY_MS));

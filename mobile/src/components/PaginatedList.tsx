@@ -93,8 +93,9 @@ export function PaginatedList<Item>({
       initialNumToRender={6}
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
           void query.fetchNextPage();
+        }
       }}
       ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
       ListEmptyComponent={

@@ -74,9 +74,9 @@ function updateLines(update: (lines: CartLine[]) => CartLine[]): void {
   const linesById = new Map<string, CartLine>();
   for (const line of update(useCartStore.getState().lines)) {
     const duplicate = linesById.get(line.id);
-    if (duplicate)
+    if (duplicate) {
       linesById.set(line.id, { ...line, qty: Math.min(LIMITS.quantity, duplicate.qty + line.qty) });
-    else if (line.qty > 0) linesById.set(line.id, line);
+    } else if (line.qty > 0) linesById.set(line.id, line);
   }
   useCartStore.setState({ lines: [...linesById.values()] });
 }

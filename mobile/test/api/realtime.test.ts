@@ -57,8 +57,9 @@ afterEach(() => jest.useRealTimers());
 describe('event order', () => {
   it('never moves the timeline back for a repeated or late status event, or a stale response', async () => {
     const { order } = await trackOrder();
-    for (const status of ['driver_arriving', 'on_trip', 'on_trip', 'driver_arriving'])
+    for (const status of ['driver_arriving', 'on_trip', 'on_trip', 'driver_arriving']) {
       await sendStatus(status);
+    }
     expect(order.result.current.status).toBe('on_trip');
     expect(order.result.current.statusHistory.map(({ status }) => status)).toEqual(STATUSES);
   });

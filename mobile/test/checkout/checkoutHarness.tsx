@@ -69,8 +69,9 @@ export function createFakeBackend(overrides = {}) {
   function runOnce(handleRequest) {
     return ({ headers, body }) => {
       const key = headers['Idempotency-Key'];
-      if (resultsByKey.has(key))
+      if (resultsByKey.has(key)) {
         return resultsByKey.get(key) ?? createErrorResponse('IDEMPOTENCY_KEY_VOIDED');
+      }
       const result = handleRequest(body);
       if (!result.isAxiosError) resultsByKey.set(key, result);
       return result;

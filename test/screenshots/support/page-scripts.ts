@@ -51,8 +51,9 @@ export function measureTexts() {
       if (overflowX === 'auto') return false;
       if (overflowX === 'visible' && backgroundColor === 'rgba(0, 0, 0, 0)') continue;
       const bounds = box.getBoundingClientRect();
-      if (Math.max(bounds.left - left, right - spaceWidth - bounds.right) > TOLERANCE_PX)
+      if (Math.max(bounds.left - left, right - spaceWidth - bounds.right) > TOLERANCE_PX) {
         return true;
+      }
       if (overflowY === 'auto') return false;
       if (Math.max(bounds.top - top, bottom - bounds.bottom) > TOLERANCE_PX) return true;
     }

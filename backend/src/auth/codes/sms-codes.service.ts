@@ -36,8 +36,9 @@ export class SmsCodesService {
   private validateRecipient(recipient: string): void {
     const phone = parsePhoneNumberWithError(recipient);
     const type = phone.getType();
-    if (type !== 'MOBILE' && type !== 'FIXED_LINE_OR_MOBILE')
+    if (type !== 'MOBILE' && type !== 'FIXED_LINE_OR_MOBILE') {
       throw new ApiError('PHONE_NOT_MOBILE');
+    }
     if (!phone.country || !this.config.SMS_COUNTRIES.includes(phone.country)) {
       throw new ApiError('SMS_COUNTRY_UNSUPPORTED');
     }

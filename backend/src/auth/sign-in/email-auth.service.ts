@@ -68,8 +68,9 @@ export class EmailAuthService {
 
   /** Does the same work for an unknown email, and never waits for the mail server. */
   async sendResetCode(email: string): Promise<void> {
-    if (!this.mailer)
+    if (!this.mailer) {
       throw new ApiError('FORBIDDEN', { message: 'Password reset is not configured' });
+    }
     const code = await this.codes.createCode(getResetScope(email));
     const language = await this.identities.findLanguage(this.database, getEmailKey(email));
     if (!language) return;

@@ -50,10 +50,11 @@ export class ProviderCatalogService {
   async createItem(providerId: string, input: CatalogItemInput): Promise<CatalogItem> {
     const { type } = await this.providers.getProvider(this.database, providerId);
     const kind = ITEM_KINDS[type];
-    if (!kind)
+    if (!kind) {
       throw new ApiError('FORBIDDEN', {
         message: `Only a restaurant or a merchant has items: type=${type}`,
       });
+    }
     const rows = await this.database.orm
       .insert(catalogItems)
       .values({ optionGroups: [], ...input, ...createSearchColumns(input), providerId, kind })

@@ -49,10 +49,11 @@ export async function reserveStock(
   const items = await lockTrackedItems(transaction, { ids: lines.map((line) => line.refId) });
   for (const item of items) {
     const lineIndex = findStockShortageIndex(lines, item);
-    if (lineIndex !== -1)
+    if (lineIndex !== -1) {
       throw new ApiError('OUT_OF_STOCK', {
         details: { lineIndex, refId: item.id, stock: item.stock },
       });
+    }
   }
   await adjustStock(transaction, items, lines, -1);
 }

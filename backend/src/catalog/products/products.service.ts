@@ -45,8 +45,9 @@ export class ProductsService {
       ...getPageBounds(pageQuery),
       categoryKey: category ? normalizeSearchText(category) : null,
     };
-    if (!q)
+    if (!q) {
       return (category ? selectCategoryProducts : selectAllProducts)(this.database, parameters);
+    }
     return findBestMatches(q, (pattern) =>
       selectMatchingProducts(this.database, { ...parameters, tsQuery: formatTsQuery(pattern) }),
     );

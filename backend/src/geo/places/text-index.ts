@@ -22,8 +22,9 @@ export class TextIndex<Document> {
 
   addDocument(document: Document, fields: readonly string[]): void {
     fields.forEach((text, fieldIndex) => {
-      for (const term of splitTerms(text))
+      for (const term of splitTerms(text)) {
         this.postingsByTerm.fetch(term, () => []).push({ document, fieldIndex });
+      }
     });
   }
 

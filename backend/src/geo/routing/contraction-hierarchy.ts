@@ -25,8 +25,9 @@ class RemainingGraph {
     }));
     for (const descent of node.descents) {
       this.pathsByNode.get(descent.ancestor)?.delete(node);
-      for (const ascent of node.ascents)
+      for (const ascent of node.ascents) {
         this.addPath(descent.ancestor, ascent.ancestor, joinPaths(descent.path, ascent.path));
+      }
     }
     this.pathsByNode.delete(node);
   }
@@ -65,6 +66,7 @@ export function contractGraph(nodes: readonly GraphNode[]): void {
     for (const { ancestor } of node.ascents) enqueueNode(ancestor);
   }
 
-  for (const node of [...contractedNodes].reverse())
+  for (const node of [...contractedNodes].reverse()) {
     node.depth = Math.max(0, ...node.ascents.map(({ ancestor }) => ancestor.depth + 1));
+  }
 }

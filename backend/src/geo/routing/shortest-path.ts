@@ -32,8 +32,9 @@ export function searchAncestors(vertex: Vertex, direction: Direction): RouteEnd 
   for (const endpoint of getEndpoints(vertices)) {
     const ancestor = endpoint.index === 0 ? start : end;
     const path = isAscent ? driveAlongEdge(vertex, endpoint) : driveAlongEdge(endpoint, vertex);
-    if (path.distanceKm < getDistanceKm(ancestor.depth))
+    if (path.distanceKm < getDistanceKm(ancestor.depth)) {
       shortcuts[ancestor.depth] = { ancestor, path };
+    }
   }
 
   for (let depth = shortcuts.length - 1; depth > 0; depth--) {
@@ -53,8 +54,9 @@ export function findShortestPath(origin: RouteEnd, destination: RouteEnd): Path 
   for (const ascent of origin.shortcuts) {
     const descent = ascent && destination.shortcuts[ascent.ancestor.depth];
     if (!descent || descent.ancestor !== ascent.ancestor) continue;
-    if (ascent.path.distanceKm + descent.path.distanceKm < shortestPath.distanceKm)
+    if (ascent.path.distanceKm + descent.path.distanceKm < shortestPath.distanceKm) {
       shortestPath = joinPaths(ascent.path, descent.path);
+    }
   }
   return shortestPath === NO_PATH ? null : shortestPath;
 }

@@ -57,8 +57,9 @@ export abstract class CartHandler implements ServiceHandler<CartService> {
     order: OrderRow,
     { provider }: OrderDraft,
   ): Promise<void> {
-    if (!provider || !this.isTakingOrders(provider, transaction.now))
+    if (!provider || !this.isTakingOrders(provider, transaction.now)) {
       throw new ApiError('PROVIDER_CLOSED');
+    }
     await reserveStock(transaction, order.items);
   }
 

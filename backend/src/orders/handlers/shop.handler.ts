@@ -16,8 +16,9 @@ export class ShopHandler extends CartHandler {
     dropoff: Coordinates,
     now: Date,
   ): DeliveryTerms {
-    if (!isInVanuatu(dropoff))
+    if (!isInVanuatu(dropoff)) {
       throw new ApiError('NO_ROUTE', { message: 'A shop order requires a dropoff in Vanuatu' });
+    }
     return {
       deliveryFee: merchant.shippingFee,
       expectedDeliveryAt: addMilliseconds(now, merchant.shippingDays * DAY_MS).toISOString(),

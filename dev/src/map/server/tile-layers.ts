@@ -39,9 +39,9 @@ export function createLabelLayers(
   for (const { name, category, lng, lat } of places) {
     const point: Geometry = { type: 'Point', coordinates: [lng, lat] };
     const symbolrank = LABEL_RANKS[category];
-    if (symbolrank)
+    if (symbolrank) {
       labels.place_label.push(createFeature(point, { name, class: 'settlement', symbolrank }));
-    else if (category !== 'street') labels.poi_label.push(createFeature(point, { name }));
+    } else if (category !== 'street') labels.poi_label.push(createFeature(point, { name }));
   }
   return labels;
 }

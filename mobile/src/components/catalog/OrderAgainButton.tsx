@@ -13,8 +13,13 @@ export function OrderAgainButton({ order }: { order: Order }): ReactElement | nu
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { service, providerId, title } = order;
-  if ((service !== 'food' && service !== 'shop') || !providerId || !isTerminalStatus(order.status))
+  if (
+    (service !== 'food' && service !== 'shop') ||
+    !providerId ||
+    !isTerminalStatus(order.status)
+  ) {
     return null;
+  }
   const provider = { service, id: providerId, name: title };
   return (
     <AddToCartButton

@@ -38,8 +38,9 @@ function CouponOptions({ checkout: { quote, couponCode }, service, onSelect }: C
     .filter(({ errorCode }) => errorCode === null || errorCode === 'COUPON_MIN_SUBTOTAL')
     .sort((first, second) => second.discount - first.discount);
 
-  if (query.data && options.length === 0)
+  if (query.data && options.length === 0) {
     return <Text color="textSecondary">{t('checkout.coupon.none')}</Text>;
+  }
   return (
     <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {() =>

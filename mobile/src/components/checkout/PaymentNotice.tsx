@@ -37,7 +37,8 @@ export function PaymentNotice({ checkout }: { checkout: Checkout }): ReactElemen
   if (paymentIssue) return <PaymentIssueBanner {...paymentIssue} />;
   if (quote?.total === 0) return null;
   if (paymentMethod === 'bank') return <Banner icon={Info} message={t('checkout.bankNotice')} />;
-  if (paymentMethod === 'cash' && service === 'parcel')
+  if (paymentMethod === 'cash' && service === 'parcel') {
     return <Banner icon={Info} message={t('checkout.receiverPaysNotice')} />;
+  }
   return null;
 }

@@ -13,10 +13,11 @@ export function PrivatePhoto({ path, label }: { path: string; label: string }): 
   const { t } = useTranslation();
   const query = usePrivateImageQuery(path);
   if (query.data) return <PhotoPreview uri={query.data} label={label} />;
-  if (query.isPaused)
+  if (query.isPaused) {
     return (
       <Banner tone="neutral" icon={ImageOff} title={label} message={t('common.offline.message')} />
     );
+  }
   if (query.error) return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
   return (
     <SkeletonGroup>

@@ -23,12 +23,13 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
   const hasFooter = useIsOffline() || query.isRefetchError || hasCart;
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const menu = query.data;
-  if (query.isLoading)
+  if (query.isLoading) {
     return (
       <View style={styles.screen}>
         <MenuSkeleton />
       </View>
     );
+  }
   if (!menu) {
     return (
       <Screen title={t('common.services.food')}>

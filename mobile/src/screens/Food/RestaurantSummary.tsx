@@ -12,11 +12,12 @@ export function useDeliveryText({ delivery }: Restaurant): string {
   const { t } = useTranslation();
   const { formatDuration, formatVatu } = useFormat();
   const hasAddress = useDeliveryAddress() !== null;
-  if (delivery)
+  if (delivery) {
     return joinDetails(
       formatDuration(delivery.minutes),
       t('food.deliveryFee', { amount: formatVatu(delivery.fee) }),
     );
+  }
   return hasAddress
     ? t('food.noDelivery')
     : t('food.minDeliveryFee', { amount: formatVatu(TARIFFS.foodDelivery.base) });

@@ -61,8 +61,9 @@ export function PointsCard(): ReactElement | null {
       </SkeletonGroup>
     );
   }
-  if (query.data === undefined)
+  if (query.data === undefined) {
     return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
+  }
   return (
     <Card style={{ paddingBottom: spacing.xs }}>
       <Row>

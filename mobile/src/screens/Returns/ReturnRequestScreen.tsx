@@ -10,8 +10,9 @@ export function ReturnRequestScreen({ route }: ScreenProps<'ReturnRequest'>): Re
   const { t } = useTranslation();
   const orderQuery = useOrderQuery(route.params.orderId);
   const returnsQuery = useReturnsQuery(route.params.orderId);
-  if (orderQuery.data && returnsQuery.data)
+  if (orderQuery.data && returnsQuery.data) {
     return <ReturnForm order={orderQuery.data} returns={returnsQuery.data} />;
+  }
   return (
     <Screen title={t('returns.start')}>
       <QueryState<unknown> query={orderQuery.data ? returnsQuery : orderQuery}>

@@ -25,12 +25,13 @@ export function ReturnsSection({ order }: { order: Order }): ReactElement | null
 
 function OrderReturns({ order, deadline }: { order: Order; deadline: Date }) {
   const { data: returns, error, isFetching, refetch } = useReturnsQuery(order.id);
-  if (!returns)
+  if (!returns) {
     return isFetching ? (
       <ListSkeleton rowCount={1} />
     ) : (
       <ErrorBanner error={error} onRetry={() => void refetch()} />
     );
+  }
   return (
     <>
       {returns.map((orderReturn) => (

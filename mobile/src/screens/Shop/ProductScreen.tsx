@@ -35,7 +35,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useProductQuery(route.params.productId);
-  if (query.data)
+  if (query.data) {
     return (
       <ProductDetails
         product={query.data}
@@ -43,6 +43,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
         onRefresh={query.refetch}
       />
     );
+  }
   return (
     <Screen title={t('common.services.shop')}>
       <QueryState query={query}>

@@ -27,9 +27,9 @@ export function TransactionRow({ transaction }: { transaction: WalletTransaction
 
   function openDetail() {
     // The transfer explains why a top-up was not completed.
-    if (!isCompleted && bankTransferId)
+    if (!isCompleted && bankTransferId) {
       navigation.navigate('BankTransfer', { transferId: bankTransferId });
-    else navigation.navigate('WalletTransaction', { transactionId: id });
+    } else navigation.navigate('WalletTransaction', { transactionId: id });
   }
 
   return (

@@ -82,8 +82,9 @@ export function resamplePath(path: readonly Point[], spacing: number): Point[] {
   let offset = 0;
   for (const [from, to] of listSegments(path)) {
     const length = measureDistance(from, to);
-    for (; offset < length; offset += spacing)
+    for (; offset < length; offset += spacing) {
       points.push(interpolatePoint(from, to, offset / length));
+    }
     offset -= length;
   }
   return [...points, ...path.slice(-1)];
