@@ -58,8 +58,10 @@ test.each([
   ['identity', null],
 ])('for Accept-Encoding "%s", encodes a large body as %s', async (accepted, expected) => {
   const customer = await createCustomer(server);
-  const address = { label: '家', text: 'é'.repeat(100), lat: -17.74, lng: 168.31 };
-  for (let index = 0; index < 6; index++) await customer.post('/addresses', address);
+  const address = { label: '家', text: 'é'.repeat(100), lat: -17.74 };
+  for (let index = 0; index < 6; index++) {
+    await customer.post('/addresses', { ...address, lng: 168 + index / 10 });
+  }
   const response = await fetch(`${server.url}/addresses`, {
     headers: { Authorization: `Bearer ${customer.accessToken}`, 'Accept-Encoding': accepted },
   });
