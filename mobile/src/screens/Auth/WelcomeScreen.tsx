@@ -44,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Row
           role="radiogroup"
           aria-label={t('settings.language')}
-          gap="none"
+          gap="xs"
           style={styles.languages}
         >
           {LANGUAGES.map((language) => (
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
   languages: {
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.xs,
     marginHorizontal: -20,
   },
   // The gradient covers the map's own attribution.

@@ -17,11 +17,18 @@ import { TrackingMap, type CameraRequest } from './TrackingMap';
 export function LiveTracking({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const [cameraRequest, setCameraRequest] = useState<CameraRequest>({ kind: 'fit' });
+  // The button would cover the end of a fitted route, so it appears only after a gesture.
+  const [isPanned, setIsPanned] = useState(false);
   useOrderRoom(order.id);
   return (
     <MapLayout
       renderMap={(padding) => (
-        <TrackingMap order={order} cameraRequest={cameraRequest} padding={padding} />
+        <TrackingMap
+          order={order}
+          cameraRequest={cameraRequest}
+          padding={padding}
+          onPan={() => setIsPanned(true)}
+        />
       )}
       header={
         <>
@@ -31,11 +38,16 @@ export function LiveTracking({ order }: { order: Order }): ReactElement {
       }
       overlay={<OfflineBanner />}
       floatingButton={
-        <IconButton
-          icon={RouteIcon}
-          label={t('tracking.showRoute')}
-          onPress={() => setCameraRequest({ kind: 'fit' })}
-        />
+        isPanned && (
+          <IconButton
+            icon={RouteIcon}
+            label={t('tracking.showRoute')}
+            onPress={() => {
+              setCameraRequest({ kind: 'fit' });
+              setIsPanned(false);
+            }}
+          />
+        )
       }
       footer={<OrderActions order={order} />}
     >

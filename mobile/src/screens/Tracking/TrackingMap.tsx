@@ -13,9 +13,15 @@ interface TrackingMapProps {
   order: Order;
   cameraRequest: CameraRequest;
   padding: MapPadding;
+  onPan: () => void;
 }
 
-export function TrackingMap({ order, cameraRequest, padding }: TrackingMapProps): ReactElement {
+export function TrackingMap({
+  order,
+  cameraRequest,
+  padding,
+  onPan,
+}: TrackingMapProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { ping, status } = useTrackedPosition(order);
@@ -42,6 +48,7 @@ export function TrackingMap({ order, cameraRequest, padding }: TrackingMapProps)
       markers={markers}
       route={remainingPath}
       padding={padding}
+      onCenterChange={onPan}
       accessibilityLabel={t('tracking.map')}
     />
   );
