@@ -7,7 +7,7 @@ import { createApiServices } from './apiServices';
 export function ApiProvider({ children }: PropsWithChildren): ReactElement {
   const platform = usePlatform();
   const [services] = useState(() => createApiServices(platform));
-  useEffect(() => services.start(), [services]);
+  useEffect(() => services.startServices(), [services]);
 
   return (
     <ApiContext value={services}>

@@ -14,7 +14,7 @@ export interface ApiServices {
   session: Session;
   realtime: Realtime;
   /** Restores the session and keeps its socket open. Returns the function that stops it. */
-  start: () => () => void;
+  startServices: () => () => void;
 }
 
 export function createApiServices(platform: Platform): ApiServices {
@@ -24,7 +24,7 @@ export function createApiServices(platform: Platform): ApiServices {
   const api = createApiClient(sendRequest, session.getCredentials);
   const realtime = createRealtime(platform.apiUrl, queryClient);
 
-  function start(): () => void {
+  function startServices(): () => void {
     let disconnect: (() => void) | null = null;
     const stopMonitor = startConnectionMonitor(platform.connectivity, sendRequest);
     const unsubscribeSession = useSessionStore.subscribe(() => {
@@ -43,5 +43,5 @@ export function createApiServices(platform: Platform): ApiServices {
     };
   }
 
-  return { api, queryClient, session, realtime, start };
+  return { api, queryClient, session, realtime, startServices };
 }

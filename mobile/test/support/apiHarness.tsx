@@ -37,7 +37,7 @@ export async function startApi({ routes = {}, platform = createFakePlatform() } 
   const server = installFakeServer(routes);
   const services = createApiServices(platform);
   const sessionRestored = new Promise((resolve) => useSessionStore.subscribe(resolve));
-  stopServices = services.start();
+  stopServices = services.startServices();
   await sessionRestored;
 
   const wrapper = ({ children }) => (

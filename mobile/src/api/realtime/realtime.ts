@@ -22,7 +22,7 @@ export function createRealtime(apiUrl: string, queryClient: QueryClient): Realti
     if (currentSocket?.connected) currentSocket.emit(action, { orderId });
   }
 
-  function resynchronize(): void {
+  function resynchronizeState(): void {
     for (const orderId of subscriberCountsByOrderId.keys()) sendRoomRequest('join', orderId);
     refetchEventDrivenQueries(queryClient);
   }
@@ -39,12 +39,12 @@ export function createRealtime(apiUrl: string, queryClient: QueryClient): Realti
       const { socket, closeSocket } = openSocket(apiUrl, credentials);
       currentSocket = socket;
       subscribeCacheToEvents(socket, queryClient);
-      socket.on('connect', resynchronize);
+      socket.on('connect', resynchronizeState);
       socket.on('notification', (event) => {
         for (const listener of notificationListeners) listener(event);
       });
       const unsubscribeFocus = focusManager.subscribe((isFocused) => {
-        if (isFocused && onlineManager.isOnline()) resynchronize();
+        if (isFocused && onlineManager.isOnline()) resynchronizeState();
       });
       return () => {
         unsubscribeFocus();
