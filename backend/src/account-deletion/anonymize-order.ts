@@ -1,4 +1,4 @@
-import type { AddressSnapshot } from '@wantaem/domain';
+import { isDriverService, type AddressSnapshot } from '@wantaem/domain';
 import type { OrderRow } from '../orders/orders.tables.ts';
 
 export const ERASED_TEXT = '[erased]';
@@ -12,7 +12,7 @@ export function anonymizeOrder({
   parcel,
   items,
 }: OrderRow): Partial<OrderRow> {
-  const isTitledByDestination = service === 'taxi' || service === 'parcel';
+  const isTitledByDestination = isDriverService(service);
   return {
     title: isTitledByDestination ? ERASED_TEXT : title,
     pickup: pickup && ERASED_ADDRESS,

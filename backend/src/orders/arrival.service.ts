@@ -3,6 +3,7 @@ import {
   addMilliseconds,
   hasFulfilmentStarted,
   isAwaitingAcceptance,
+  isDriverService,
   MINUTE_MS,
   type Coordinates,
 } from '@wantaem/domain';
@@ -19,7 +20,7 @@ export function getDestination(order: OrderProgress): 'pickup' | 'dropoff' | nul
     return null;
   }
   if (hasFulfilmentStarted(order)) return order.parcel?.scope === 'regional' ? null : 'dropoff';
-  return order.service === 'taxi' || order.service === 'parcel' ? 'pickup' : null;
+  return isDriverService(order.service) ? 'pickup' : null;
 }
 
 export function calculateEtaMinutes(

@@ -50,6 +50,11 @@ export interface OrderState {
 
 export type Actor = 'customer' | 'provider' | 'operator' | 'system';
 
+/** Whether the service's orders are offered to drivers instead of addressed to one provider. */
+export function isDriverService(service: Service): boolean {
+  return service === 'taxi' || service === 'parcel';
+}
+
 export function isTerminalStatus(status: OrderStatus): status is TerminalStatus {
   return TERMINAL_STATUSES.some((terminalStatus) => terminalStatus === status);
 }

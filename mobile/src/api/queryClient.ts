@@ -1,4 +1,5 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { DAY_MS } from '@wantaem/domain';
 import type { ApiError } from './apiError';
 import { PERSISTED_RESOURCES } from './queryKeys';
 
@@ -12,7 +13,7 @@ declare module '@tanstack/react-query' {
 export const POLL_INTERVAL_MS = 30_000;
 
 const STALE_TIME_MS = 30_000;
-const PERSISTED_GC_TIME_MS = 7 * 24 * 60 * 60 * 1000;
+const PERSISTED_GC_TIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({

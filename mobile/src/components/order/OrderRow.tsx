@@ -1,4 +1,4 @@
-import type { Order } from '@wantaem/domain';
+import { sumBy, type Order } from '@wantaem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
@@ -22,7 +22,7 @@ function useOrderSummary(order: Order): string {
     const weight = t('orders.weight', { value: formatNumber(order.parcel.weightKg) });
     return joinDetails(t(`orders.scopes.${order.parcel.scope}`), weight);
   }
-  const count = order.items.reduce((sum, item) => sum + item.qty, 0);
+  const count = sumBy(order.items, (item) => item.qty);
   if (count > 0) return t('common.itemCount', { count });
   return t(`common.paymentMethods.${order.paymentMethod}`);
 }

@@ -1,4 +1,4 @@
-import type { Order } from '@wantaem/domain';
+import { isDriverService, type Order } from '@wantaem/domain';
 import type { ParseKeys } from 'i18next';
 import type { IllustrationName } from '../../components';
 import { SERVICE_ILLUSTRATIONS } from '../../components/order';
@@ -11,7 +11,7 @@ interface Outcome {
 
 /** Describes how an order with a terminal status ended. */
 export function getOutcome({ status, service, cancelCause }: Order): Outcome {
-  const party = service === 'taxi' || service === 'parcel' ? 'driver' : 'provider';
+  const party = isDriverService(service) ? 'driver' : 'provider';
   if (status === 'completed') {
     return {
       illustration: SERVICE_ILLUSTRATIONS[service],
